@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { id, instant, localDate, pageQuery } from '../shared/schemas';
+import { latitude, longitude } from '../team/schemas';
+
+const clockType = z.enum(['in', 'out']);
+export const shiftState = z.enum(['open', 'closed', 'auto_closed', 'void']);
+export type ShiftState = z.infer<typeof shiftState>;
+
+export const shiftFlag = z.enum(['long_shift', 'auto_closed', 'deactivated']);
+export type ShiftFlag = z.infer<typeof shiftFlag>;
+
+export const shift = z.object({
+  id,
+  user_id: id,
+  display_name: z.string(),
+  location_id: id,
+  started_at: instant,
+  ended_at: instant.nullable(),
+  minutes: z.int().nullable(),
+  state: shiftState,
+  flags: z.array(shiftFlag),
+  in_distance_m: z.number().nullable(),
+  in_accuracy_m: z.number().nullable(),
+  out_distance_m: z.number().nullable(),
+  out_accuracy_m: z.number().nullable(),
+});
+export type Shift = z.infer<typeof shift>;
+
+/** Coordinates are stored but never sent back. */
+export const clockEvent = z.object({
+  id,
+  membership_id: id,
+  type: clockType,
+  at: instant,
+  accuracy_m: z.number(),
+  distance_m: z.number(),
+});
+export type ClockEvent = z.infer<typeof clockEvent>;
+
+export const newClockEvent = z.object({
+  id,
+  location_id: id,
+  type: clockType,
+  lat: latitude,
+  lng: longitude,
+  accuracy_m: z.number().nullish(),
+  mocked: z.boolean().optional(),
+});
+export type NewClockEvent = z.infer<typeof newClockEvent>;
+
+export const clocked = z.object({ event: clockEvent, shift });
+export type Clocked = z.infer<typeof clocked>;
+
+export const shiftQuery = pageQuery.extend({
+  location: id,
+  state: shiftState.optional(),
+  from: localDate.optional(),
+  to: localDate.optional(),
+  user: id.optional(),
+});
+export type ShiftQuery = z.infer<typeof shiftQuery>;
+
+export const workingCount = z.object({
+  location_id: id,
+  name: z.string(),
+  working: z.int(),
+});
+export type WorkingCount = z.infer<typeof workingCount>;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../shared/refusals';
+
+export const mediaRefusals = {} as const satisfies RefusalTable;

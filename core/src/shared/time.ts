@@ -1,0 +1,73 @@
+import moment from 'moment-timezone';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** ISO 8601 text, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+export function toMs(instant: Instant): number {
+  return typeof instant === 'number' ? instant : Date.parse(instant);
+}
+
+export function toIso(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+/** The zone's proper spelling, or null if there is no such zone. */
+export function canonicalZone(name: string): string | null {
+  return moment.tz.zone(name)?.name ?? null;
+}
+
+// Shifting by the offset is many times faster than building a moment, which exports need.
+function wallClock(instant: Instant, zone: string): string {
+  const ms = toMs(instant);
+  const minutesWest = moment.tz.zone(zone)?.utcOffset(ms);
+  if (minutesWest === undefined) throw new Error(`Unknown time zone ${zone}`);
+  return toIso(ms - minutesWest * MINUTE_MS);
+}
+
+/** `YYYY-MM-DD` in the zone. */
+export function localDateOf(instant: Instant, zone: string): string {
+  return wallClock(instant, zone).slice(0, 10);
+}
+
+/** `HH:mm` in the zone. */
+export function localTimeOf(instant: Instant, zone: string): string {
+  return wallClock(instant, zone).slice(11, 16);
+}
+
+/** A time that does not exist moves forward; one that occurs twice takes the first. */
+export function instantAt(date: string, time: string, zone: string): string {
+  return moment.tz(`${date}T${time}`, zone).toISOString();
+}
+
+export function addDays(date: string, days: number): string {
+  return toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function startOfDay(date: string, zone: string): string {
+  return instantAt(date, '00:00', zone);
+}
+
+/** The first instant after the day, to be used as an exclusive bound. */
+export function endOfDay(date: string, zone: string): string {
+  return startOfDay(addDays(date, 1), zone);
+}
+
+/** For writes that can queue offline: the phone's time of the act, never later than receipt. */
+export function timeOfAct(claimed: string | undefined, now: number): string {
+  return toIso(claimed === undefined ? now : Math.min(toMs(claimed), now));
+}
+
+/** Whether screens and reports show the time of receipt beside the time of the act. */
+export function wasSentLate(at: Instant, receivedAt: Instant): boolean {
+  return toMs(receivedAt) - toMs(at) > 5 * MINUTE_MS;
+}

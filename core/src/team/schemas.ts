@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { id, instant, name, text } from '../shared/schemas';
+import { canonicalZone } from '../shared/time';
+import { ROLES } from './roles';
+import { MODULES, RADIUS_MAX_M, RADIUS_MIN_M } from './site';
+
+export const role = z.enum(ROLES);
+export const plan = z.enum(['free', 'paid']);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+const modules = z
+  .array(z.enum(MODULES))
+  .max(20)
+  .overwrite((chosen) => [...new Set(chosen)]);
+
+const timezone = text(64)
+  .refine((zone) => canonicalZone(zone) !== null, 'Unknown time zone')
+  .overwrite((zone) => canonicalZone(zone) ?? zone)
+  .meta({ examples: ['Europe/Vilnius'] });
+
+export const business = z.object({
+  id,
+  name: z.string(),
+  owner_id: id,
+  plan,
+  created_at: instant,
+});
+export type Business = z.infer<typeof business>;
+
+export const businessOverview = business.extend({
+  active_members: z.int(),
+  member_limit: z.int().nullable(),
+});
+export type BusinessOverview = z.infer<typeof businessOverview>;
+
+export const location = z.object({
+  id,
+  business_id: id,
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  radius_m: z.int(),
+  timezone: z.string(),
+  modules: z.array(z.enum(MODULES)),
+});
+export type Location = z.infer<typeof location>;
+
+const siteFields = z.object({
+  name,
+  lat: latitude,
+  lng: longitude,
+  radius_m: z.int().min(RADIUS_MIN_M).max(RADIUS_MAX_M),
+  timezone,
+  modules: modules.optional(),
+});
+export type SiteFields = z.infer<typeof siteFields>;
+
+export const newBusiness = z.object({
+  id: id.optional(),
+  name,
+  location: siteFields.extend({ id: id.optional() }),
+});
+export type NewBusiness = z.infer<typeof newBusiness>;
+
+export const createdBusiness = z.object({ business, location });
+export type CreatedBusiness = z.infer<typeof createdBusiness>;
+
+/** `modules` switches every location of the business at once. */
+export const businessChange = z.object({ name, modules }).partial();
+export type BusinessChange = z.infer<typeof businessChange>;
+
+export const newLocation = siteFields.extend({
+  id: id.optional(),
+  business_id: id,
+});
+export type NewLocation = z.infer<typeof newLocation>;
+
+export const locationChange = siteFields.partial();
+export type LocationChange = z.infer<typeof locationChange>;
+
+export const membership = z.object({
+  id,
+  user_id: id,
+  location_id: id,
+  role,
+  active: z.boolean(),
+});
+export type Membership = z.infer<typeof membership>;
+
+/** One of the signed-in person's own memberships, with what the header needs. */
+export const ownMembership = membership.extend({
+  location,
+  business_name: z.string(),
+});
+export type OwnMembership = z.infer<typeof ownMembership>;
+
+export const member = membership.extend({ display_name: z.string() });
+export type Member = z.infer<typeof member>;
+
+export const membershipChange = z
+  .object({ active: z.boolean(), role })
+  .partial();
+export type MembershipChange = z.infer<typeof membershipChange>;
+
+export const invite = z.object({
+  id,
+  code: z.string(),
+  location_id: id,
+  role,
+  expires_at: instant,
+});
+export type Invite = z.infer<typeof invite>;
+
+/** With `plan_full`, only someone already in the business can redeem the code. */
+export const createdInvite = invite.extend({ plan_full: z.boolean() });
+export type CreatedInvite = z.infer<typeof createdInvite>;
+
+export const newInvite = z.object({ id: id.optional(), location_id: id, role });
+export type NewInvite = z.infer<typeof newInvite>;
+
+export const redemption = z.object({ code: text(64) });
+export const redeemed = z.object({ membership });
+export type Redeemed = z.infer<typeof redeemed>;
