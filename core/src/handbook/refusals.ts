@@ -1,3 +1,5 @@
 import type { RefusalTable } from '../shared/refusals';
 
-export const handbookRefusals = {} as const satisfies RefusalTable;
+export const handbookRefusals = {
+  procedure_changed: [409, 'Someone else changed this procedure meanwhile.'],
+} as const satisfies RefusalTable;

@@ -1,0 +1,3 @@
+export const PROCEDURE_TITLE_MAX_LENGTH = 120;
+export const PROCEDURE_BODY_MAX_LENGTH = 30_000;
+export const SEARCH_MAX_LENGTH = 200;
