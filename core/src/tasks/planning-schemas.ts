@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { id, instant, name, text } from '../shared/schemas';
+import { RECURRENCE_RULES } from './choices';
+import { GROUP_MEMBERS_MAX, STEP_MAX_LENGTH, STEPS_MAX } from './limits';
+import { newWork, work, workFields } from './schemas';
+
+const placed = { id: id.optional(), location_id: id };
+
+export const group = z.object({
+  id,
+  location_id: id,
+  name: z.string(),
+  member_ids: z.array(id),
+});
+export type Group = z.infer<typeof group>;
+
+const groupFields = z.object({
+  name,
+  member_ids: z
+    .array(id)
+    .max(GROUP_MEMBERS_MAX)
+    .overwrite((ids) => [...new Set(ids)]),
+});
+
+export const newGroup = groupFields.extend(placed);
+export type NewGroup = z.infer<typeof newGroup>;
+
+export const groupChange = groupFields.partial();
+export type GroupChange = z.infer<typeof groupChange>;
+
+export const checklistStep = z.object({
+  id,
+  text: z.string(),
+  required: z.boolean(),
+  order: z.int(),
+});
+export type ChecklistStep = z.infer<typeof checklistStep>;
+
+export const checklist = z.object({
+  id,
+  location_id: id,
+  name: z.string(),
+  steps: z.array(checklistStep),
+});
+export type Checklist = z.infer<typeof checklist>;
+
+const stepFields = z.object({
+  id: id.optional(),
+  text: text(STEP_MAX_LENGTH),
+  required: z.boolean(),
+});
+export type StepFields = z.infer<typeof stepFields>;
+
+function hasDistinctIds(steps: StepFields[]): boolean {
+  const ids = steps.flatMap((step) => step.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
+/** The order of `steps` is the order of the checklist. */
+const checklistFields = z.object({
+  name,
+  steps: z
+    .array(stepFields)
+    .min(1)
+    .max(STEPS_MAX)
+    .refine(hasDistinctIds, 'Two steps have the same id'),
+});
+
+export const newChecklist = checklistFields.extend(placed);
+export type NewChecklist = z.infer<typeof newChecklist>;
+
+export const checklistChange = checklistFields.partial();
+export type ChecklistChange = z.infer<typeof checklistChange>;
+
+const schedule = {
+  rule: z.enum(RECURRENCE_RULES),
+  /** 1 is Monday. */
+  weekdays: z
+    .array(z.int().min(1).max(7))
+    .max(14)
+    .overwrite((days) => [...new Set(days)].sort())
+    .nullable(),
+  day_of_month: z.int().min(1).max(31).nullable(),
+  due_time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be HH:mm'),
+  active: z.boolean(),
+};
+
+export const taskTemplate = work.extend({
+  ...schedule,
+  checklist_name: z.string().nullable(),
+  /** Null while paused. */
+  next_due_at: instant.nullable(),
+});
+export type TaskTemplate = z.infer<typeof taskTemplate>;
+
+export const newTaskTemplate = newWork.extend({
+  ...schedule,
+  weekdays: schedule.weekdays.default(null),
+  day_of_month: schedule.day_of_month.default(null),
+  active: schedule.active.default(true),
+});
+export type NewTaskTemplate = z.input<typeof newTaskTemplate>;
+
+export const taskTemplateChange = workFields.extend(schedule).partial();
+export type TaskTemplateChange = z.infer<typeof taskTemplateChange>;

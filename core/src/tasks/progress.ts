@@ -1,0 +1,79 @@
+import { toMs, type Instant } from '../shared/time';
+import type { TaskState } from './choices';
+
+interface SignOff {
+  done_by: string | null;
+  done_at: string | null;
+}
+
+interface StepProgress {
+  required: boolean;
+  done_at: string | null;
+}
+
+export function isUnfinished(state: TaskState): boolean {
+  return state === 'open' || state === 'overdue';
+}
+
+export function isLate(dueAt: Instant, at: Instant): boolean {
+  return toMs(at) > toMs(dueAt);
+}
+
+/** Overdue follows from the time alone, so it is right offline and without a job. */
+export function stateAt(
+  task: { state: TaskState; due_at: string },
+  now: Instant,
+): TaskState {
+  if (!isUnfinished(task.state)) return task.state;
+  return isLate(task.due_at, now) ? 'overdue' : 'open';
+}
+
+export function missingSteps<Step extends StepProgress>(
+  steps: readonly Step[],
+): Step[] {
+  return steps.filter((step) => step.required && step.done_at === null);
+}
+
+export type CompletionBlocker =
+  'already_done' | 'task_cancelled' | 'steps_missing' | 'photo_required';
+
+/** Why Complete is blocked, as the code that the server would refuse with. */
+export function completionBlocker(
+  task: {
+    state: TaskState;
+    photo_required: boolean;
+    steps: readonly StepProgress[];
+  },
+  hasPhoto: boolean,
+): CompletionBlocker | null {
+  if (task.state === 'done') return 'already_done';
+  if (task.state === 'cancelled') return 'task_cancelled';
+  if (missingSteps(task.steps).length > 0) return 'steps_missing';
+  return task.photo_required && !hasPhoto ? 'photo_required' : null;
+}
+
+/**
+ * The first sign-off of a step stands. An untick that waited on a phone does
+ * not remove a tick that a colleague made after it.
+ */
+export function tickChangesStep(
+  step: SignOff,
+  tick: { done: boolean; by: string; at: Instant },
+): boolean {
+  if (step.done_at === null) return tick.done;
+  if (tick.done) return false;
+  return step.done_by === tick.by || toMs(tick.at) >= toMs(step.done_at);
+}
+
+/**
+ * Whether an act belongs to an attempt that a manager has since sent back.
+ * Phones' clocks drift, so the time decides only when no attempt is named.
+ */
+export function predatesSendBack(
+  task: { attempt: number; sent_back_at: string | null },
+  act: { attempt?: number; at?: Instant },
+): boolean {
+  if (act.attempt !== undefined) return act.attempt < task.attempt;
+  if (act.at === undefined || task.sent_back_at === null) return false;
+  return toMs(act.at) < toMs(task.sent_back_at);
+}
