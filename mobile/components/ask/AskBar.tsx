@@ -1,0 +1,3 @@
+export function AskBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClockCard(): null {
+  return null;
+}

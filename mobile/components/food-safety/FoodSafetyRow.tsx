@@ -1,0 +1,3 @@
+export function FoodSafetyRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ForgottenClockOut(): null {
+  return null;
+}

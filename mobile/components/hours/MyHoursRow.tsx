@@ -1,0 +1,3 @@
+export function MyHoursRow(): null {
+  return null;
+}

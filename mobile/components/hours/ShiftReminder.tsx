@@ -1,0 +1,3 @@
+export function ShiftReminder(): null {
+  return null;
+}

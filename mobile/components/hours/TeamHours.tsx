@@ -1,0 +1,3 @@
+export function TeamHours(): null {
+  return null;
+}

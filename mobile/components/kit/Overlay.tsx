@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { usePalette } from '@/theme';
+
+interface Props {
+  label: string;
+  onDismiss: () => void;
+  justify: ViewStyle['justifyContent'];
+  children: ReactNode;
+}
+
+/** The dimmed layer under a dialog or a sheet. A tap on it, Escape and Back dismiss. */
+export function Overlay({
+  label,
+  onDismiss,
+  justify,
+  children,
+}: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onDismiss}
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: usePalette().scrim },
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: justify }}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { TYPE, useIsDark, usePalette } from '@/theme';
+import { useBoxStyle } from './Field';
+import type { WallClockInputProps } from './WallClockInput';
+
+// Browsers report each year on the way to a typed one (0002, 0020, 0202), and six-digit years.
+const isWhole = (value: string): boolean => /^(2[01]\d\d-|\d\d:)/.test(value);
+
+export function WallClockInput({
+  mode,
+  label,
+  invalid,
+  value,
+  onChange,
+  min,
+  max,
+}: WallClockInputProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const [unfinished, setUnfinished] = useState('');
+  return (
+    <View style={useBoxStyle(invalid, focused)}>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={invalid}
+        value={value || unfinished}
+        min={min}
+        max={max}
+        onChange={({ target }) => {
+          const whole = isWhole(target.value);
+          setUnfinished(whole ? '' : target.value);
+          onChange(whole ? target.value : '');
+        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={{
+          flex: 1,
+          minWidth: 0,
+          height: 48,
+          padding: 0,
+          border: 0,
+          outline: 0,
+          background: 'none',
+          font: `${TYPE.body.fontSize}px system-ui, sans-serif`,
+          color: usePalette().text,
+          colorScheme: useIsDark() ? 'dark' : 'light',
+        }}
+      />
+    </View>
+  );
+}

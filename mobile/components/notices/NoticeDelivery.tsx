@@ -1,0 +1,3 @@
+export function NoticeDelivery(): null {
+  return null;
+}

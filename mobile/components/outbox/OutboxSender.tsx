@@ -1,0 +1,3 @@
+export function OutboxSender(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnsentWork(): null {
+  return null;
+}

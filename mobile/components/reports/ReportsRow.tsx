@@ -1,0 +1,3 @@
+export function ReportsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChecklistsRow(): null {
+  return null;
+}

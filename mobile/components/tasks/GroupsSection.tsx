@@ -1,0 +1,3 @@
+export function GroupsSection(): null {
+  return null;
+}

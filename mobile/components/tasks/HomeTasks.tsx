@@ -1,0 +1,3 @@
+export function HomeTasks(): null {
+  return null;
+}

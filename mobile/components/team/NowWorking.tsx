@@ -1,0 +1,3 @@
+export function NowWorking(): null {
+  return null;
+}

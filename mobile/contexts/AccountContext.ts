@@ -1,0 +1,20 @@
+import type { Me } from '@shift-staff/core/accounts/schemas';
+import { queryOptions } from '@tanstack/react-query';
+import { createContext } from 'react';
+import { fetchMe } from '@/services/account';
+import { useRequired } from './required';
+
+export const meQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: fetchMe,
+  meta: {
+    live: ['access.updated', 'shift.opened', 'shift.closed', 'shift.updated'],
+  },
+});
+
+export const AccountContext = createContext<Me | null>(null);
+
+/** The signed-in person, their memberships and their open shifts. */
+export function useMe(): Me {
+  return useRequired(AccountContext, 'signed-in person');
+}

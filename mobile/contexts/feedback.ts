@@ -1,0 +1,67 @@
+import { errorText } from '@/services/i18n';
+import { observable } from '@/services/observable';
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Null leaves only the confirming button. */
+  cancelLabel?: string | null;
+  destructive?: boolean;
+}
+
+export interface TextQuestion extends Question {
+  label: string;
+  initial?: string;
+  maxLength?: number;
+  multiline?: boolean;
+  /** Runs before the dialog closes. If it fails, the error shows and the text stays. */
+  submit?: (text: string) => Promise<unknown>;
+}
+
+export interface OpenQuestion {
+  id: number;
+  question: Question | TextQuestion;
+  /** Null means cancelled. */
+  answer: (text: string | null) => void;
+}
+
+export interface Toast {
+  id: number;
+  message: string;
+  failed: boolean;
+}
+
+export const openQuestion = observable<OpenQuestion | null>(null);
+export const currentToast = observable<Toast | null>(null);
+
+let lastId = 0;
+
+function ask(question: Question | TextQuestion): Promise<string | null> {
+  openQuestion.get()?.answer(null);
+  return new Promise((resolve) => {
+    const id = ++lastId;
+    const answer = (text: string | null): void => {
+      if (openQuestion.get()?.id === id) openQuestion.set(null);
+      resolve(text);
+    };
+    openQuestion.set({ id, question, answer });
+  });
+}
+
+export async function askToConfirm(question: Question): Promise<boolean> {
+  return (await ask(question)) !== null;
+}
+
+/** Resolves with the trimmed text, which is never blank, or with null if cancelled. */
+export function askForText(question: TextQuestion): Promise<string | null> {
+  return ask(question);
+}
+
+export function showToast(message: string): void {
+  currentToast.set({ id: ++lastId, message, failed: false });
+}
+
+export function showError(error: unknown): void {
+  currentToast.set({ id: ++lastId, message: errorText(error), failed: true });
+}

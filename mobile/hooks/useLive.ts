@@ -1,0 +1,51 @@
+import type { LiveEvent, LiveEventType } from '@shift-staff/core/shared/live';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { onWake } from '@/services/appState';
+import { followLocation, lastLiveEvent, linkState } from '@/services/live';
+import { refreshQueries } from '@/services/queryCache';
+import { credentials } from '@/services/session';
+import { useObservable } from './useObservable';
+
+/** Mounted once: keeps every query in step with the server. */
+export function useLiveQueries(locationId: string | undefined): void {
+  const client = useQueryClient();
+  const token = useObservable(credentials)?.token;
+
+  useEffect(() => {
+    const refreshAll = (): void => void refreshQueries(client);
+    const stops = [
+      // With a live link, waking reconnects, and that refreshes.
+      onWake(() => linkState.get() !== 'live' && refreshAll()),
+      linkState.subscribe(() => linkState.get() === 'live' && refreshAll()),
+      lastLiveEvent.subscribe(() => {
+        const event = lastLiveEvent.get();
+        if (event) void refreshQueries(client, [event.type]);
+      }),
+    ];
+    if (token && locationId) stops.push(followLocation(token, locationId));
+    return () => stops.forEach((stop) => stop());
+  }, [client, token, locationId]);
+}
+
+/** For reactions other than refetching, which `meta.live` on a query already does. */
+export function useLiveEvent(
+  type: LiveEventType,
+  handler: (event: LiveEvent) => void,
+): void {
+  const handle = useEffectEvent(handler);
+  useEffect(
+    () =>
+      lastLiveEvent.subscribe(() => {
+        const event = lastLiveEvent.get();
+        if (event?.type === type) handle(event);
+      }),
+    [type],
+  );
+}
+
+/** For pull to refresh. */
+export function useRefreshAll(): () => Promise<void> {
+  const client = useQueryClient();
+  return () => refreshQueries(client);
+}

@@ -1,0 +1,35 @@
+export const account = {
+  tagline: 'Clock in, get the day’s work done, keep the records.',
+  demoBanner: 'Demo with sample data. Not for real records.',
+  continueWith: 'Continue with {{name}}',
+  firstTime:
+    'New here? Sign in, then create a business or enter the invite code from your manager.',
+  noProvider:
+    'This server offers no way to sign in on this device. Ask whoever runs it.',
+  sessionEnded: 'Your session has ended. Sign in again to continue.',
+  demoKey: 'Demo key',
+  demoKeyHint: 'The server prints it as it starts, at the end of its link.',
+  demoKeyWrong: 'This isn’t the key of this demo.',
+  demoPeople: 'Try the demo as',
+  demoNewPerson: 'Or start as someone new',
+  yourName: 'Your name',
+  nameTitle: 'What’s your name?',
+  nameHint: 'Your team sees it on shifts and tasks.',
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  settings: 'Settings',
+  settingsDetail: 'Language and account',
+  language: 'Language',
+  work: 'Work',
+  manage: 'Manage',
+  account: 'Account',
+  crashed: 'Something went wrong',
+  crashedDetail: 'Your records are safe. Try again to carry on.',
+  errors: {
+    sign_in_refused: 'Sign-in didn’t go through. Try again.',
+    provider_unavailable:
+      'The sign-in service can’t be reached. Try again shortly.',
+    popup_blocked:
+      'The browser blocked the sign-in window. Allow pop-ups and try again.',
+  },
+};

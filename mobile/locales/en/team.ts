@@ -1,0 +1,12 @@
+export const team = {
+  panes: { working: 'Now working', hours: 'Hours', people: 'People' },
+  allSites: 'All sites',
+  workingAt: 'At {{location}}',
+  working_one: '{{count}} person working',
+  working_other: '{{count}} people working',
+  inAt: 'In at {{time}}',
+  nobody: 'Nobody is clocked in',
+  nobodyDetail: 'People appear here the moment they clock in.',
+  notLive: 'Reconnecting. This list may be out of date.',
+  errors: {},
+};

@@ -1,0 +1,83 @@
+export const setup = {
+  welcome: 'Sveiki, {{name}}',
+  welcomeDetail: 'Prisijunkite prie komandos arba sukurkite savo įmonę.',
+  join: 'Įvesti kvietimo kodą',
+  joinDetail: 'Jį duoda vadovas',
+  joinTitle: 'Prisijungti prie komandos',
+  joinAction: 'Prisijungti',
+  joined: 'Prisijungėte prie komandos',
+  code: 'Kvietimo kodas',
+  codeHint:
+    'Dešimt raidžių ir skaitmenų. Raidžių dydis ir brūkšneliai nesvarbu.',
+  codeIncomplete: 'Kvietimo kodą sudaro dešimt raidžių ir skaitmenų.',
+  createBusiness: 'Sukurti įmonę',
+  createBusinessDetail: 'Iki {{limit}} žmonių nemokamai',
+  createAction: 'Sukurti įmonę',
+  businessName: 'Įmonės pavadinimas',
+  firstLocation: 'Pirmasis padalinys',
+  addLocation: 'Pridėti padalinį',
+  addLocationDetail: 'Su sava komanda ir įrašais',
+  addLocationAction: 'Pridėti padalinį',
+  locationSettings: 'Padalinio nustatymai',
+  locationSettingsDetail: 'Vieta, spindulys, laiko juosta',
+  locationName: 'Padalinio pavadinimas',
+  site: 'Darbo vieta',
+  siteDetail: 'Pradėti ir baigti pamainą galima tik netoli šio taško.',
+  useMyPosition: 'Naudoti mano vietą',
+  positionTaken: 'Vieta nustatyta {{accuracy}} tikslumu.',
+  positionRough:
+    'Vieta nustatyta tik {{accuracy}} tikslumu. Išeikite į lauką ir bandykite vėl arba įveskite koordinates.',
+  lat: 'Platuma',
+  lng: 'Ilguma',
+  coordinatesHint:
+    'Abi koordinates iš žemėlapio galite įklijuoti į bet kurį lauką.',
+  coordinateProblems: {
+    blank: 'Užpildykite šį lauką.',
+    unreadable: 'Rašykite taip: 54,6872 arba 54°41′14″N.',
+    latRange: 'Platuma būna nuo −90 iki 90.',
+    lngRange: 'Ilguma būna nuo −180 iki 180.',
+    wrongAxis: 'Platuma žymima N arba S, ilguma – E arba W.',
+    nowhere: '0, 0 nėra vieta. Įveskite tikras koordinates.',
+  },
+  radius: 'Spindulys metrais',
+  radiusSlider: 'Spindulys',
+  radiusPresets: 'Įprasti spinduliai',
+  radiusRange: 'Įveskite sveikąjį skaičių nuo {{min}} iki {{max}}.',
+  timezone: 'Laiko juosta',
+  farTitle: 'Ši vieta yra už {{distance}} nuo jūsų',
+  farMessage:
+    'Pamainą bus galima pradėti tik {{radius}} spinduliu nuo jos. Jei dabar esate darbo vietoje, koordinatės klaidingos.',
+  farConfirm: 'Vis tiek išsaugoti',
+  farCancel: 'Patikrinti',
+  locations: 'Padaliniai',
+  switchLocation: '{{name}}, keisti padalinį',
+  invite: 'Pakviesti žmogų',
+  inviteRole: 'Vaidmuo',
+  inviteTo: 'Kviečiama į padalinį „{{location}}“.',
+  inviteCreate: 'Sukurti kvietimo kodą',
+  inviteAnother: 'Sukurti dar vieną',
+  inviteValid: 'Vienam žmogui, galioja iki {{date}}',
+  inviteCopy: 'Kopijuoti',
+  inviteCopied: 'Nukopijuota',
+  inviteMessage:
+    'Kviečiame į „{{business}}“ ({{location}}) komandą programėlėje „Shift Staff Task“. Prisijunkite ir įveskite kvietimo kodą {{code}}. Jis vienkartinis ir galioja iki {{date}}',
+  planFull:
+    'Visos {{limit}} nemokamo plano vietų užimtos. Naujas žmogus kodą panaudos tik jums pakeitus planą arba išjungus kurį nors narį.',
+  errors: {
+    plan_limit:
+      'Nemokamame plane gali būti 10 aktyvių narių. Norėdamas pridėti daugiau, savininkas turi pakeisti planą.',
+    invite_unknown: 'Tokio kodo nėra. Patikrinkite ir bandykite dar kartą.',
+    invite_used: 'Šis kodas jau panaudotas. Paprašykite naujo.',
+    invite_expired:
+      'Šis kodas nebegalioja arba buvo atšauktas. Paprašykite naujo.',
+    already_member: 'Jūs jau esate šioje komandoje.',
+    membership_deactivated:
+      'Jūsų narystė išjungta. Paprašykite vadovo ją vėl įjungti.',
+    last_owner:
+      'Įmonei reikia savininko. Pirmiausia paskirkite kitą savininką.',
+    account_deleted: 'Šis žmogus ištrynė savo paskyrą.',
+    too_many_locations: 'Įmonė gali turėti ne daugiau kaip 100 padalinių.',
+    copy_failed:
+      'Nukopijuoti nepavyko. Pažymėkite kodą ir nukopijuokite patys.',
+  },
+};

@@ -1,0 +1,60 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FeedbackHost } from '@/components/kit';
+import { CrashGuard } from '@/components/shell/CrashGuard';
+import { PersonalCache } from '@/contexts/PersonalCache';
+import { useObservable } from '@/hooks/useObservable';
+import { SignInScreen } from '@/screens/sign-in';
+import { createQueryClient } from '@/services/queryCache';
+import { credentials } from '@/services/session';
+import { restoreDeviceState } from '@/services/startup';
+import { useIsDark, usePalette } from '@/theme';
+import { paperTheme } from '@/theme/libraries';
+import { SignedIn } from './SignedIn';
+
+function SignedOut(): ReactElement {
+  const [client] = useState(createQueryClient);
+  useEffect(() => () => client.clear(), [client]);
+  return (
+    <QueryClientProvider client={client}>
+      <SignInScreen />
+    </QueryClientProvider>
+  );
+}
+
+function CurrentSession(): ReactElement {
+  const userId = useObservable(credentials)?.user_id;
+  if (!userId) return <SignedOut />;
+  return (
+    <PersonalCache key={userId} userId={userId}>
+      <SignedIn />
+    </PersonalCache>
+  );
+}
+
+export function App(): ReactElement {
+  const colors = usePalette();
+  const dark = useIsDark();
+  const theme = useMemo(() => paperTheme(colors, dark), [colors, dark]);
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreDeviceState().then(() => setRestored(true));
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider theme={theme}>
+        <StatusBar style="auto" />
+        <View style={{ flex: 1, backgroundColor: colors.page }}>
+          <CrashGuard>{restored && <CurrentSession />}</CrashGuard>
+          <FeedbackHost />
+        </View>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,98 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text, type IconName } from '@/components/kit';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import type { TabRoutes } from '@/routes';
+import { HandbookScreen } from '@/screens/handbook';
+import { HomeScreen } from '@/screens/home';
+import { MoreScreen } from '@/screens/more';
+import { TasksScreen } from '@/screens/tasks';
+import { TeamScreen } from '@/screens/team';
+import { COLUMN, SPACE } from '@/theme';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Home: '',
+  Tasks: 'tasks',
+  Handbook: 'handbook',
+  Team: 'team',
+  More: 'more',
+};
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Tasks: 'check-square',
+  Handbook: 'book-open',
+  Team: 'users',
+  More: 'more-vertical',
+};
+
+/** In a browser the other tabs only lie behind this one, where the keyboard would still reach them. */
+function OnlyWhenFocused({ children }: { children: ReactNode }): ReactElement {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>
+      {children}
+    </View>
+  );
+}
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const { isManager } = useWorkplace();
+  const bottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
+  const margin = Math.max(
+    0,
+    (useWindowDimensions().width - COLUMN.maxWidth) / 2,
+  );
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => (
+        <OnlyWhenFocused>{children}</OnlyWhenFocused>
+      )}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+        tabBarStyle: {
+          height: 66 + bottom,
+          paddingTop: SPACE.sm,
+          paddingBottom: bottom,
+          paddingHorizontal: margin,
+        },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={ICONS[name]}
+            size={24}
+            color={focused ? 'link' : 'muted'}
+          />
+        ),
+        tabBarLabel: ({ focused }) => (
+          <Text
+            variant="caption"
+            color={focused ? 'link' : 'text'}
+            maxFontSizeMultiplier={1.15}
+            style={{
+              fontWeight: focused ? '600' : '500',
+              marginHorizontal: -SPACE.xs,
+            }}
+          >
+            {t(`common.tabs.${name}`)}
+          </Text>
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
+      <Tab.Screen name="Handbook" component={HandbookScreen} />
+      {isManager && <Tab.Screen name="Team" component={TeamScreen} />}
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import type { HandbookRoutes } from '@/routes/handbook';
+import type { ScreenTable } from './table';
+
+export const handbookScreens: ScreenTable<HandbookRoutes> = {};

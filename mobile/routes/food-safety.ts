@@ -1,0 +1,1 @@
+export type FoodSafetyRoutes = Record<never, never>;

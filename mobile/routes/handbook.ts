@@ -1,0 +1,1 @@
+export type HandbookRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type HoursRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ReportsRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+};

@@ -1,0 +1,1 @@
+export type SetupRoutes = Record<never, never>;

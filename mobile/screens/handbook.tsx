@@ -1,0 +1,3 @@
+export function HandbookScreen(): null {
+  return null;
+}

@@ -1,0 +1,46 @@
+import type {
+  DemoPerson,
+  Me,
+  Session,
+  SignIn,
+  SignInOptions,
+  User,
+  UserChange,
+} from '@shift-staff/core/accounts/schemas';
+import type { Page } from '@shift-staff/core/shared/schemas';
+import { api } from './api';
+import { currentLanguage } from './i18n';
+import { learnServerTime } from './serverClock';
+import { beginSession, endSession } from './session';
+
+export function fetchSignInOptions(): Promise<SignInOptions> {
+  return api.get('/auth/providers');
+}
+
+export async function fetchDemoPeople(key: string): Promise<DemoPerson[]> {
+  return (await api.post<Page<DemoPerson>>('/auth/demo-people', { key })).items;
+}
+
+export async function signIn(proof: SignIn): Promise<void> {
+  const { token, user } = await api.post<Session>('/auth/session', {
+    ...proof,
+    ui_lang: currentLanguage(),
+  });
+  await beginSession({ token, user_id: user.id });
+}
+
+/** The phone forgets the session at once, whether or not the server can be told. */
+export async function signOut(): Promise<void> {
+  api.delete('/auth/session').catch(() => undefined);
+  await endSession();
+}
+
+export async function fetchMe(): Promise<Me> {
+  const me = await api.get<Me>('/me');
+  learnServerTime(me.now);
+  return me;
+}
+
+export function changeUser(change: UserChange): Promise<User> {
+  return api.patch('/me', change);
+}

@@ -1,0 +1,9 @@
+// The browser page around the web build. A phone has none.
+
+export const resetAddress = (): void => undefined;
+
+export const takeDemoKeyFromAddress = (): string | null => null;
+
+export const setPageLanguage: (language: string) => void = () => undefined;
+
+export const warnBeforeClosing = (): (() => void) => () => undefined;
