@@ -8,14 +8,12 @@ const ticks = observable(0);
 let readers = 0;
 let stopTicking: (() => void) | undefined;
 
-const minuteNow = (): number => Math.floor(serverNow() / MINUTE_MS);
-
 function startTicking(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function tick(): void {
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (serverNow() % MINUTE_MS));
-    ticks.set(minuteNow());
+    ticks.set(serverNow());
   }
   tick();
   const stops = [clockOffset.subscribe(tick), onWake(tick)];
@@ -34,7 +32,14 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-/** The server's time cut to the minute. Only the caller redraws when the minute turns. */
+/** A plain value worked out from the server's time each minute. The caller redraws only when it changes. */
+export function useOnTheMinute<Value extends string | number | boolean>(
+  read: (now: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribe, () => read(serverNow()));
+}
+
+/** The server's time cut to the minute. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, minuteNow) * MINUTE_MS;
+  return useOnTheMinute((now) => now - (now % MINUTE_MS));
 }

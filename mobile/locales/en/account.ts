@@ -29,7 +29,5 @@ export const account = {
     sign_in_refused: 'Sign-in didn’t go through. Try again.',
     provider_unavailable:
       'The sign-in service can’t be reached. Try again shortly.',
-    popup_blocked:
-      'The browser blocked the sign-in window. Allow pop-ups and try again.',
   },
 };

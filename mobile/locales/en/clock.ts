@@ -25,7 +25,9 @@ export const clock = {
   outside: 'Outside site area ({{distance}} away)',
   alreadyOpenAt: 'Already clocked in at {{location}}',
   notConfirmed: 'Not confirmed yet',
+  offline: 'No connection',
   nextSteps: {
+    offline: 'Clocking needs the internet. Connect and try again',
     outside_site: 'Come within {{radius}} of {{location}} and try again',
     imprecise_fix: 'A doorway or a window helps, and so does Wi-Fi',
     mocked_fix: 'Turn off the mock location app and try again',

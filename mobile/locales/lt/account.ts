@@ -29,7 +29,5 @@ export const account = {
     sign_in_refused: 'Prisijungti nepavyko. Bandykite dar kartą.',
     provider_unavailable:
       'Prisijungimo paslauga nepasiekiama. Netrukus bandykite dar kartą.',
-    popup_blocked:
-      'Naršyklė užblokavo prisijungimo langą. Leiskite iškylančiuosius langus ir bandykite vėl.',
   },
 };

@@ -25,7 +25,9 @@ export const clock = {
   outside: 'Esate ne darbo vietoje (už {{distance}})',
   alreadyOpenAt: 'Pamaina jau pradėta: {{location}}',
   notConfirmed: 'Dar nepatvirtinta',
+  offline: 'Nėra ryšio',
   nextSteps: {
+    offline: 'Pamainai žymėti reikia interneto. Prisijunkite ir bandykite vėl',
     outside_site:
       'Prieikite prie „{{location}}“ arčiau nei per {{radius}} ir bandykite vėl',
     imprecise_fix: 'Padeda tarpduris, langas ar įjungtas „Wi-Fi“',
