@@ -1,0 +1,8 @@
+/** Keys are made by the server and hold only letters, digits, dots, dashes and underscores. */
+export interface FileStore {
+  /** Resolves only once the whole file is on disk. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  /** Null if there is no such file. */
+  get(key: string): Promise<Buffer | null>;
+  remove(key: string): Promise<void>;
+}

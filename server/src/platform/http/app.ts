@@ -1,0 +1,92 @@
+import fastifySwagger from '@fastify/swagger';
+import fastifyWebsocket from '@fastify/websocket';
+import { done } from '@shift-staff/core/shared/schemas';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Authenticate } from '../access';
+import type { Feature, Services } from '../feature';
+import type { Hub } from '../live/hub';
+import { Refusal } from '../refusal';
+import { VERSION } from '../version';
+import type { Api } from './api';
+import { replyWithError } from './errors';
+import { guardRoutes } from './guard';
+import { addSecurityHeaders } from './security-headers';
+import { serveWebApp } from './web-app';
+
+const JSON_BYTES_MAX = 64 * 1024;
+
+interface AppParts {
+  services: Services;
+  features: Feature[];
+  authenticate: Authenticate;
+  hub: Hub;
+}
+
+function platformRoutes(api: Api, { db }: Services): void {
+  api.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Whether the server is ready and reaches its database',
+        'x-access': 'public',
+        response: { 200: done },
+      },
+    },
+    async () => {
+      await db.$client.query('select 1').catch(() => {
+        throw new Refusal('unavailable');
+      });
+      return { ok: true as const };
+    },
+  );
+  api.get(
+    '/openapi.json',
+    { schema: { summary: 'This document', 'x-access': 'public' } },
+    () => api.swagger(),
+  );
+}
+
+export async function createApp({ services, features, authenticate, hub }: AppParts): Promise<Api> {
+  const { settings } = services;
+  const log: FastifyBaseLogger = services.log;
+  const app: Api = Fastify({
+    loggerInstance: log,
+    disableRequestLogging: true,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    bodyLimit: JSON_BYTES_MAX,
+    requestTimeout: 300_000,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', { message: 'There is no such route.' });
+  });
+  addSecurityHeaders(app, settings);
+
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Shift Staff Task', version: VERSION },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(fastifyWebsocket, { options: { maxPayload: 1024 } });
+  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) => hub.accept(socket));
+
+  await app.register(serveWebApp);
+  await app.register(async (api: Api) => {
+    guardRoutes(api, authenticate, settings);
+    platformRoutes(api, services);
+    for (const feature of features)
+      await api.register(async (scope: Api) => feature.routes(scope, services));
+  });
+  return app;
+}

@@ -1,0 +1,45 @@
+import { toIso } from '@shift-staff/core/shared/time';
+import { randomBytes } from 'node:crypto';
+import type { Db } from './database/database';
+import { installation } from './database/tables/accounts';
+import type { Services } from './feature';
+import { OperatorError } from './operator-error';
+import { isDemo } from './settings';
+
+/** Marks a new database as a demo or as real, and refuses one of the other kind. */
+export async function claimDatabase(
+  { db, settings, clock }: Services,
+  seedDemo: (tx: Db) => Promise<void>,
+): Promise<void> {
+  const demo = isDemo(settings);
+  await db.transaction(async (tx) => {
+    const created = await tx
+      .insert(installation)
+      .values({
+        demo,
+        demo_key: demo ? randomBytes(18).toString('base64url') : null,
+        created_at: toIso(clock.now()),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (demo && created.length > 0) await seedDemo(tx);
+  });
+
+  const [stored] = await db.select().from(installation);
+  if (stored?.demo === demo) return;
+  throw new OperatorError(
+    demo
+      ? 'This database holds real records, so it needs a sign-in provider. Set OIDC_ISSUER, or the Apple or Google settings.'
+      : 'This database was created as a demo and cannot hold real records. Use an empty one.',
+  );
+}
+
+/** Null when this is not a demo. */
+export async function readDemoKey({
+  db,
+  settings,
+}: Services): Promise<string | null> {
+  if (!isDemo(settings)) return null;
+  const [stored] = await db.select().from(installation);
+  return settings.DEMO_KEY ?? stored?.demo_key ?? null;
+}

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+
+const optional = z.string().optional();
+const httpUrl = z.url({ protocol: /^https?$/ }).optional();
+const perMinute = z.coerce.number().int().positive();
+
+const variables = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+    .optional(),
+  DEMO_KEY: optional,
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info'),
+  TRUST_PROXY: optional,
+
+  REQUESTS_PER_MINUTE: perMinute.default(600),
+  UPLOADS_PER_MINUTE: perMinute.default(60),
+  AI_REQUESTS_PER_MINUTE: perMinute.default(60),
+  FAILURES_PER_MINUTE: perMinute.default(20),
+
+  APPLE_BUNDLE_ID: optional,
+  APPLE_SERVICES_ID: optional,
+  GOOGLE_WEB_CLIENT_ID: optional,
+  GOOGLE_IOS_CLIENT_ID: optional,
+  GOOGLE_ANDROID_CLIENT_ID: optional,
+  OIDC_ISSUER: httpUrl,
+  OIDC_CLIENT_ID: optional,
+  OIDC_NAME: z.string().default('OpenID Connect'),
+
+  S3_ENDPOINT: httpUrl,
+  S3_BUCKET: optional,
+  S3_ACCESS_KEY: optional,
+  S3_SECRET_KEY: optional,
+  S3_REGION: z.string().default('us-east-1'),
+
+  AI_CHAT_URL: httpUrl,
+  AI_CHAT_MODEL: optional,
+  AI_EMBEDDINGS_URL: httpUrl,
+  AI_EMBEDDINGS_MODEL: optional,
+  AI_SPEECH_URL: httpUrl,
+  AI_SPEECH_MODEL: optional,
+  AI_API_KEY: optional,
+});
+
+export type Settings = z.infer<typeof variables>;
+
+const SET_TOGETHER: (keyof Settings)[][] = [
+  ['OIDC_ISSUER', 'OIDC_CLIENT_ID'],
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'],
+];
+
+const PROVIDER_SETTINGS: (keyof Settings)[] = [
+  'APPLE_BUNDLE_ID',
+  'APPLE_SERVICES_ID',
+  'GOOGLE_WEB_CLIENT_ID',
+  'GOOGLE_IOS_CLIENT_ID',
+  'GOOGLE_ANDROID_CLIENT_ID',
+  'OIDC_ISSUER',
+];
+
+export function readSettings(
+  env: Record<string, string | undefined>,
+): Settings {
+  const filled = Object.entries(env)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const { data: settings, error } = variables.safeParse(
+    Object.fromEntries(filled),
+  );
+  if (error) {
+    const lines = error.issues.map(
+      ({ path, message }) => `Bad setting ${path.join()}: ${message}`,
+    );
+    throw new OperatorError(lines.join('\n'));
+  }
+
+  for (const group of SET_TOGETHER) {
+    const given = group.find((name) => settings[name] !== undefined);
+    const missing = group.find((name) => settings[name] === undefined);
+    if (given && missing)
+      throw new OperatorError(`Missing setting ${missing}: ${given} needs it.`);
+  }
+  return settings;
+}
+
+export function isDemo(settings: Settings): boolean {
+  return PROVIDER_SETTINGS.every((name) => settings[name] === undefined);
+}
