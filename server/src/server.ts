@@ -25,7 +25,10 @@ export interface ServerParts extends Pick<Services, 'settings' | 'log'> {
   clock: Clock;
 }
 
-export async function startServer({ storage, ...rest }: ServerParts): Promise<RunningServer> {
+export async function startServer({
+  storage,
+  ...rest
+}: ServerParts): Promise<RunningServer> {
   const { connection, files } = storage;
   const services: Services = { ...rest, db: connection.db, files };
   const undo = [(): Promise<unknown> => connection.close()];
@@ -42,7 +45,12 @@ export async function startServer({ storage, ...rest }: ServerParts): Promise<Ru
     const authenticate = authenticator(services);
     const hub = new Hub(authenticate);
     await connection.listen(EVENT_CHANNEL, hub);
-    const app = await createApp({ services, features: FEATURES, authenticate, hub });
+    const app = await createApp({
+      services,
+      features: FEATURES,
+      authenticate,
+      hub,
+    });
     undo.push(() => app.close());
     await app.listen({ host: rest.settings.HOST, port: rest.settings.PORT });
     const { port } = app.server.address() as AddressInfo;

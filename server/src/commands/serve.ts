@@ -9,7 +9,8 @@ import { startServer, type RunningServer } from '../server';
 
 async function announce({ services, port }: RunningServer): Promise<void> {
   for (const feature of FEATURES)
-    for (const line of (await feature.startNotes?.(services)) ?? []) console.log(line);
+    for (const line of (await feature.startNotes?.(services)) ?? [])
+      console.log(line);
 
   const { HOST } = services.settings;
   const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST;
@@ -22,9 +23,15 @@ async function announce({ services, port }: RunningServer): Promise<void> {
   );
 }
 
-function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settings): never {
-  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
-  throw new OperatorError(`Cannot listen on HOST ${HOST} and PORT ${PORT}: ${error.message}`);
+function explainListenError(
+  error: NodeJS.ErrnoException,
+  { HOST, PORT }: Settings,
+): never {
+  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo')
+    throw error;
+  throw new OperatorError(
+    `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${error.message}`,
+  );
 }
 
 export async function serve(settings: Settings): Promise<void> {
@@ -34,8 +41,11 @@ export async function serve(settings: Settings): Promise<void> {
     storage: await openStorage(settings),
     clock: systemClock,
     log: createLog(settings),
-  }).catch((error: NodeJS.ErrnoException) => explainListenError(error, settings));
+  }).catch((error: NodeJS.ErrnoException) =>
+    explainListenError(error, settings),
+  );
 
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void server.stop());
   await announce(server);
 }

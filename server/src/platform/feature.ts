@@ -22,14 +22,7 @@ export interface Job {
 }
 
 export type DemoPersonKey =
-  | 'ruta'
-  | 'greta'
-  | 'jonas'
-  | 'tom'
-  | 'ieva'
-  | 'rokas'
-  | 'zydrune'
-  | 'mantas';
+  'ruta' | 'greta' | 'jonas' | 'tom' | 'ieva' | 'rokas' | 'zydrune' | 'mantas';
 
 /** The sample business that each feature adds its history to. */
 export interface DemoCafe {

@@ -1,1 +1,5 @@
-export default function setup() {}
+import { embeddedTemplate } from './databases';
+
+export default async function setup() {
+  await embeddedTemplate();
+}

@@ -28,7 +28,9 @@ export async function openPostgres(url: string): Promise<Connection> {
     const client = new pg.Client(config);
     listening = client;
     client.on('error', () => void client.end());
-    client.on('notification', ({ payload = '' }) => listener.onMessage(payload));
+    client.on('notification', ({ payload = '' }) =>
+      listener.onMessage(payload),
+    );
     client.once('end', () => {
       if (listening !== client) return;
       listener.onState(false);

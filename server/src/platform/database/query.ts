@@ -51,7 +51,10 @@ export async function insertOnce<Table extends TableWithId>(
   sameIn: (keyof Table['$inferSelect'] & string)[],
 ): Promise<{ record: Table['$inferSelect']; isNew: boolean }> {
   const anyTable: PgTable = table;
-  const wanted: Record<string, unknown> = { ...values, id: values.id ?? randomUUID() };
+  const wanted: Record<string, unknown> = {
+    ...values,
+    id: values.id ?? randomUUID(),
+  };
   const [inserted] = await db
     .insert(anyTable)
     .values(wanted)
@@ -59,7 +62,10 @@ export async function insertOnce<Table extends TableWithId>(
     .returning();
   if (inserted) return { record: inserted, isNew: true };
 
-  const [stored] = await db.select().from(anyTable).where(eq(table.id, wanted.id));
+  const [stored] = await db
+    .select()
+    .from(anyTable)
+    .where(eq(table.id, wanted.id));
   if (!stored || sameIn.some((column) => stored[column] !== wanted[column]))
     throw new Refusal('id_taken');
   return { record: stored, isNew: false };

@@ -27,6 +27,10 @@ export function syncPathNow(target: string): void {
 export async function makeFolder(folder: string): Promise<void> {
   const topmost = await mkdir(folder, { recursive: true, mode: 0o700 });
   if (topmost === undefined) return;
-  for (let made = folder; made.length >= topmost.length; made = path.dirname(made))
+  for (
+    let made = folder;
+    made.length >= topmost.length;
+    made = path.dirname(made)
+  )
     await syncFolder(path.dirname(made));
 }

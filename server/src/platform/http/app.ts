@@ -51,7 +51,12 @@ function platformRoutes(api: Api, { db }: Services): void {
   );
 }
 
-export async function createApp({ services, features, authenticate, hub }: AppParts): Promise<Api> {
+export async function createApp({
+  services,
+  features,
+  authenticate,
+  hub,
+}: AppParts): Promise<Api> {
   const { settings } = services;
   const log: FastifyBaseLogger = services.log;
   const app: Api = Fastify({
@@ -74,12 +79,16 @@ export async function createApp({ services, features, authenticate, hub }: AppPa
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Shift Staff Task', version: VERSION },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: jsonSchemaTransform,
   });
   await app.register(fastifyWebsocket, { options: { maxPayload: 1024 } });
-  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) => hub.accept(socket));
+  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) =>
+    hub.accept(socket),
+  );
 
   await app.register(serveWebApp);
   await app.register(async (api: Api) => {

@@ -19,17 +19,21 @@ export function guardRoutes(
 
   api.decorateRequest('actor');
   api.addHook('onRoute', ({ schema, method, url }) => {
-    if (!schema?.['x-access']) throw new Error(`${method} ${url} states no access rule`);
+    if (!schema?.['x-access'])
+      throw new Error(`${method} ${url} states no access rule`);
     schema.security = schema['x-access'] === 'public' ? [] : [{ session: [] }];
     schema.response = { ...(schema.response as object), '4xx': errorReply };
   });
 
   api.addHook('onRequest', async (request, reply) => {
     void reply.header('cache-control', 'no-store');
-    const { 'x-access': access, 'x-rate': rate } = request.routeOptions.schema ?? {};
+    const { 'x-access': access, 'x-rate': rate } =
+      request.routeOptions.schema ?? {};
     if (access === 'public') return;
 
-    const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = /^bearer +(\S+)$/i.exec(
+      request.headers.authorization ?? '',
+    )?.[1];
     const actor = token && (await authenticate(token));
     if (!actor) throw new Refusal('no_session');
     request.actor = actor;

@@ -27,7 +27,8 @@ export function failuresPerMinute(points: number): GuessGuard {
   const limiter = new RateLimiterMemory({ points, duration: 60 });
   return async (address, attempt) => {
     const usage = await limiter.get(address);
-    if (usage && usage.consumedPoints >= points && usage.msBeforeNext > 0) throw tooMany(usage);
+    if (usage && usage.consumedPoints >= points && usage.msBeforeNext > 0)
+      throw tooMany(usage);
     try {
       return await attempt();
     } catch (error) {

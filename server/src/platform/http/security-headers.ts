@@ -24,7 +24,8 @@ export function addSecurityHeaders(api: Api, settings: Settings): void {
     'x-frame-options': 'DENY',
     'referrer-policy': 'no-referrer',
     'cross-origin-resource-policy': 'same-origin',
-    'permissions-policy': 'geolocation=(self), camera=(self), microphone=(self)',
+    'permissions-policy':
+      'geolocation=(self), camera=(self), microphone=(self)',
     // Browsers ignore it over plain HTTP.
     'strict-transport-security': 'max-age=31536000',
   };

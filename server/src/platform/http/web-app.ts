@@ -23,7 +23,9 @@ export async function serveWebApp(api: Api): Promise<void> {
     if (wanted.includes('..')) throw new Refusal('not_found');
     // A path with no extension is one of the app's screens.
     const file = path.extname(wanted) ? wanted : 'index.html';
-    const caching = HASHED_NAME.test(file) ? { maxAge: '1y', immutable: true } : {};
+    const caching = HASHED_NAME.test(file)
+      ? { maxAge: '1y', immutable: true }
+      : {};
     return reply.sendFile(file, caching);
   });
 }

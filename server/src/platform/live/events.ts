@@ -24,7 +24,12 @@ function inParts(announcement: Announcement): Announcement[] {
   if (user_ids.length <= USERS_PER_NOTIFICATION) return [announcement];
   return [
     { ...announcement, user_ids: user_ids.slice(0, USERS_PER_NOTIFICATION) },
-    ...inParts({ type, location_id, id, user_ids: user_ids.slice(USERS_PER_NOTIFICATION) }),
+    ...inParts({
+      type,
+      location_id,
+      id,
+      user_ids: user_ids.slice(USERS_PER_NOTIFICATION),
+    }),
   ];
 }
 
@@ -33,7 +38,10 @@ export async function publish(
   db: Db,
   announcements: Announcement | Announcement[],
 ): Promise<void> {
-  const payloads = [announcements].flat().flatMap(inParts).map((part) => eventPayload(part));
+  const payloads = [announcements]
+    .flat()
+    .flatMap(inParts)
+    .map((part) => eventPayload(part));
   if (payloads.length === 0) return;
   await db.execute(
     sql`select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`,

@@ -41,7 +41,10 @@ export class Hub implements Listener {
     this.subscribers.add(subscriber);
 
     let messages = 0;
-    const deadline = setTimeout(() => subscriber.refuse('no_session'), SUBSCRIBE_WITHIN_MS);
+    const deadline = setTimeout(
+      () => subscriber.refuse('no_session'),
+      SUBSCRIBE_WITHIN_MS,
+    );
     const heartbeat = setInterval(() => {
       if (!subscriber.answeredPing) return socket.terminate();
       messages = 0;
@@ -55,12 +58,16 @@ export class Hub implements Listener {
     socket.on('message', (data) => {
       clearTimeout(deadline);
       messages += 1;
-      if (messages > MESSAGES_PER_HEARTBEAT) return subscriber.refuse('too_many_requests');
+      if (messages > MESSAGES_PER_HEARTBEAT)
+        return subscriber.refuse('too_many_requests');
       const wish = readWish(data.toString());
       if (!wish) return subscriber.refuse('malformed');
       subscriber.whileChecking(async () => {
         if (await this.admit(subscriber, wish))
-          subscriber.send({ type: 'subscribed', location_id: wish.location_id });
+          subscriber.send({
+            type: 'subscribed',
+            location_id: wish.location_id,
+          });
       });
     });
     socket.on('close', () => {
@@ -74,17 +81,23 @@ export class Hub implements Listener {
   onMessage(payload: string): void {
     for (const announcement of JSON.parse(payload) as Announcement[]) {
       if (announcement.type === 'access.updated') this.recheck(announcement);
-      for (const subscriber of this.candidates(announcement)) subscriber.offer(announcement);
+      for (const subscriber of this.candidates(announcement))
+        subscriber.offer(announcement);
     }
   }
 
   onState(listening: boolean): void {
     this.listening = listening;
     // Events may be missed now. Apps refetch when they reconnect.
-    if (!listening) for (const each of this.subscribers) each.refuse('unavailable');
+    if (!listening)
+      for (const each of this.subscribers) each.refuse('unavailable');
   }
 
-  private candidates({ role, user_ids = [], location_id }: Announcement): Set<Subscriber> {
+  private candidates({
+    role,
+    user_ids = [],
+    location_id,
+  }: Announcement): Set<Subscriber> {
     const keys = role ? [location_id, ...user_ids] : user_ids;
     return new Set(keys.flatMap((key) => [...(this.filed.get(key) ?? [])]));
   }
@@ -96,12 +109,16 @@ export class Hub implements Listener {
       const userId = subscriber.subscription?.actor.user.id;
       if (userId !== undefined && !user_ids.includes(userId)) continue;
       subscriber.whileChecking(async () => {
-        if (subscriber.subscription) await this.admit(subscriber, subscriber.subscription);
+        if (subscriber.subscription)
+          await this.admit(subscriber, subscriber.subscription);
       });
     }
   }
 
-  private async admit(subscriber: Subscriber, { token, location_id }: Wish): Promise<boolean> {
+  private async admit(
+    subscriber: Subscriber,
+    { token, location_id }: Wish,
+  ): Promise<boolean> {
     const actor = await this.authenticate(token);
     if (!this.subscribers.has(subscriber)) return false;
     const allowed = actor && membershipAt(actor, location_id);
@@ -110,7 +127,10 @@ export class Hub implements Listener {
     return !!allowed;
   }
 
-  private file(subscriber: Subscriber, subscription: Subscription | undefined): void {
+  private file(
+    subscriber: Subscriber,
+    subscription: Subscription | undefined,
+  ): void {
     for (const key of keysOf(subscriber.subscription)) {
       this.filed.get(key)?.delete(subscriber);
       if (this.filed.get(key)?.size === 0) this.filed.delete(key);

@@ -1,4 +1,8 @@
-import { LIVE_CLOSE, type LiveEventType, type LiveMessage } from '@shift-staff/core/shared/live';
+import {
+  LIVE_CLOSE,
+  type LiveEventType,
+  type LiveMessage,
+} from '@shift-staff/core/shared/live';
 import { isAtLeast } from '@shift-staff/core/team/roles';
 import type { WebSocket } from 'ws';
 import { membershipAt, type Actor } from '../access';
@@ -49,7 +53,8 @@ export class Subscriber {
     const { type, location_id, id } = announcement;
     if (this.checksRunning > 0) this.held.push(announcement);
     else if (
-      (FROM_ANY_LOCATION.has(type) || location_id === this.subscription?.location_id) &&
+      (FROM_ANY_LOCATION.has(type) ||
+        location_id === this.subscription?.location_id) &&
       this.isAddressed(announcement)
     )
       this.send({ type, location_id, id });
@@ -63,7 +68,8 @@ export class Subscriber {
       .catch(() => this.refuse('unavailable'))
       .finally(() => {
         this.checksRunning -= 1;
-        for (const announcement of this.held.splice(0)) this.offer(announcement);
+        for (const announcement of this.held.splice(0))
+          this.offer(announcement);
       });
   }
 }

@@ -1,5 +1,16 @@
-import type { ClockEvent, ShiftFlag, ShiftState } from '@shift-staff/core/attendance/schemas';
-import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type {
+  ClockEvent,
+  ShiftFlag,
+  ShiftState,
+} from '@shift-staff/core/attendance/schemas';
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 export const clockEvents = pgTable('clock_events', {
@@ -25,6 +36,6 @@ export const shifts = pgTable('shifts', {
   ended_at: instant(),
   minutes: integer(),
   state: text().$type<ShiftState>().notNull(),
-  flags: text().$type<ShiftFlag>().array().notNull().default([]),
+  flags: text().array().$type<ShiftFlag[]>().notNull().default([]),
   needs_review: boolean().notNull().default(false),
 });

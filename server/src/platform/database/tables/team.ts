@@ -1,7 +1,14 @@
 import type { Role } from '@shift-staff/core/team/roles';
 import type { Business } from '@shift-staff/core/team/schemas';
 import type { Module } from '@shift-staff/core/team/site';
-import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 export const businesses = pgTable('businesses', {
@@ -20,7 +27,7 @@ export const locations = pgTable('locations', {
   lng: doublePrecision().notNull(),
   radius_m: integer().notNull(),
   timezone: text().notNull(),
-  modules: text().$type<Module>().array().notNull().default([]),
+  modules: text().array().$type<Module[]>().notNull().default([]),
 });
 
 export const memberships = pgTable('memberships', {

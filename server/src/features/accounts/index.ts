@@ -1,0 +1,14 @@
+import type { Feature } from '../../platform/feature';
+import { profileRoutes } from './profile-routes';
+import { forgetExpired } from './sessions';
+import { signInRoutes } from './sign-in-routes';
+
+export const accountsFeature: Feature = {
+  async routes(api, services) {
+    await signInRoutes(api, services);
+    profileRoutes(api, services);
+  },
+  jobs: [
+    { name: 'forget expired sessions', every: 'hour', run: forgetExpired },
+  ],
+};

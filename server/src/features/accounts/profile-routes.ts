@@ -1,0 +1,104 @@
+import {
+  me,
+  user,
+  userChange,
+  type Me,
+} from '@shift-staff/core/accounts/schemas';
+import { done } from '@shift-staff/core/shared/schemas';
+import { toIso } from '@shift-staff/core/shared/time';
+import { eq } from 'drizzle-orm';
+import type { Actor } from '../../platform/access';
+import { sessions, users } from '../../platform/database/tables/accounts';
+import { notices } from '../../platform/database/tables/notices';
+import type { Services } from '../../platform/feature';
+import type { Api } from '../../platform/http/api';
+import { found } from '../../platform/refusal';
+import { isDemo } from '../../platform/settings';
+import { closeForgottenShifts } from '../attendance/auto-close';
+import { openShiftsOf } from '../attendance/shift-queries';
+import { leaveAllBusinesses } from '../team/members';
+import { announceMembers } from '../team/roster';
+
+async function readMe(services: Services, actor: Actor): Promise<Me> {
+  await closeForgottenShifts(services);
+  const open_shifts = await openShiftsOf(services.db, actor.user.id);
+  return {
+    user: actor.user,
+    memberships: actor.memberships.toSorted(
+      (one, other) =>
+        one.business_name.localeCompare(other.business_name) ||
+        one.location.name.localeCompare(other.location.name),
+    ),
+    open_shift: open_shifts[0] ?? null,
+    open_shifts,
+    demo: isDemo(services.settings),
+    now: toIso(services.clock.now()),
+  };
+}
+
+/** The name stays, since the employer's records of wages and inspections carry it. */
+function deleteAccount({ db, clock }: Services, actor: Actor): Promise<void> {
+  const { id } = actor.user;
+  return db.transaction(async (tx) => {
+    await leaveAllBusinesses(tx, actor, clock.now());
+    await tx.delete(sessions).where(eq(sessions.user_id, id));
+    await tx.delete(notices).where(eq(notices.user_id, id));
+    await tx
+      .update(users)
+      .set({ auth_subject: null, push_token: null })
+      .where(eq(users.id, id));
+  });
+}
+
+export function profileRoutes(api: Api, services: Services): void {
+  api.get(
+    '/me',
+    {
+      schema: {
+        summary: 'You, your locations and your open shift',
+        'x-access': 'signed_in',
+        response: { 200: me },
+      },
+    },
+    ({ actor }) => readMe(services, actor),
+  );
+
+  api.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change your name, languages or notifications',
+        'x-access': 'signed_in',
+        body: userChange,
+        response: { 200: user },
+      },
+    },
+    ({ actor, body }) =>
+      services.db.transaction(async (tx) => {
+        const { id } = actor.user;
+        if (body.display_name) await announceMembers(tx, actor.memberships);
+        return found(
+          await tx
+            .update(users)
+            .set({ id, ...body })
+            .where(eq(users.id, id))
+            .returning(),
+        );
+      }),
+  );
+
+  api.delete(
+    '/me',
+    {
+      schema: {
+        summary: 'Delete your account; your employers keep their records',
+        'x-access': 'signed_in',
+        response: { 200: done },
+      },
+    },
+    async ({ actor }) => {
+      await deleteAccount(services, actor);
+      return { ok: true as const };
+    },
+  );
+}

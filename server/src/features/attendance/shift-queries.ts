@@ -1,0 +1,103 @@
+import type {
+  Shift,
+  ShiftQuery,
+  WorkingCount,
+} from '@shift-staff/core/attendance/schemas';
+import { id, instantInput, type Page } from '@shift-staff/core/shared/schemas';
+import { endOfDay, startOfDay } from '@shift-staff/core/shared/time';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Db } from '../../platform/database/database';
+import { users } from '../../platform/database/tables/accounts';
+import { clockEvents, shifts } from '../../platform/database/tables/attendance';
+import { locations } from '../../platform/database/tables/team';
+import { readCursor, toPage } from '../../platform/paging';
+
+const inEvent = alias(clockEvents, 'in_event');
+const outEvent = alias(clockEvents, 'out_event');
+const shiftKey = z.tuple([instantInput, id]);
+
+/** Newest first. */
+export function findShifts(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<Shift[]> {
+  return db
+    .select({
+      ...getTableColumns(shifts),
+      display_name: users.display_name,
+      in_distance_m: inEvent.distance_m,
+      in_accuracy_m: inEvent.accuracy_m,
+      out_distance_m: outEvent.distance_m,
+      out_accuracy_m: outEvent.accuracy_m,
+    })
+    .from(shifts)
+    .innerJoin(users, eq(users.id, shifts.user_id))
+    .leftJoin(inEvent, eq(inEvent.id, shifts.in_event_id))
+    .leftJoin(outEvent, eq(outEvent.id, shifts.out_event_id))
+    .where(where)
+    .orderBy(desc(shifts.started_at), desc(shifts.id))
+    .limit(limit);
+}
+
+export async function listShifts(
+  db: Db,
+  query: ShiftQuery,
+  zone: string,
+): Promise<Page<Shift>> {
+  const { location, state, from, to, user, limit } = query;
+  const after = readCursor(query.cursor, shiftKey);
+  const where = and(
+    eq(shifts.location_id, location),
+    state && eq(shifts.state, state),
+    user ? eq(shifts.user_id, user) : undefined,
+    from ? gte(shifts.started_at, startOfDay(from, zone)) : undefined,
+    to ? lt(shifts.started_at, endOfDay(to, zone)) : undefined,
+    after &&
+      sql`(${shifts.started_at}, ${shifts.id}) < (${after[0]}, ${after[1]})`,
+  );
+  const found = await findShifts(db, where, limit + 1);
+  return toPage(found, limit, (last) => [last.started_at, last.id]);
+}
+
+const BUSINESSES_MAX = 100;
+
+export function openShiftsOf(db: Db, userId: string): Promise<Shift[]> {
+  return findShifts(
+    db,
+    and(eq(shifts.user_id, userId), eq(shifts.state, 'open')),
+    BUSINESSES_MAX,
+  );
+}
+
+export function countWorking(
+  db: Db,
+  businessId: string,
+): Promise<WorkingCount[]> {
+  return db
+    .select({
+      location_id: locations.id,
+      name: locations.name,
+      working: count(shifts.id),
+    })
+    .from(locations)
+    .leftJoin(
+      shifts,
+      and(eq(shifts.location_id, locations.id), eq(shifts.state, 'open')),
+    )
+    .where(eq(locations.business_id, businessId))
+    .groupBy(locations.id)
+    .orderBy(locations.name);
+}
