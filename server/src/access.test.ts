@@ -12,7 +12,10 @@ const world = await sampleWorld(server);
 const routes = await listRoutes(server.stranger);
 
 const deactivated = await server.signIn('Former Manager');
-const { code } = await world.owner.post('/invites', { location_id: world.location.id, role: 'manager' });
+const { code } = await world.owner.post('/invites', {
+  location_id: world.location.id,
+  role: 'manager',
+});
 const { membership } = await deactivated.post('/invites/redeem', { code });
 await world.owner.patch(`/memberships/${membership.id}`, { active: false });
 
@@ -32,7 +35,13 @@ const REFUSED_UNDER = {
 };
 
 // These lists are written out, so that opening a route up is a decision.
-const PUBLIC = ['GET /health', 'GET /openapi.json', 'GET /auth/providers', 'POST /auth/demo-people', 'POST /auth/session'];
+const PUBLIC = [
+  'GET /health',
+  'GET /openapi.json',
+  'GET /auth/providers',
+  'POST /auth/demo-people',
+  'POST /auth/session',
+];
 const ABOUT_ONESELF = [
   'GET /me',
   'PATCH /me',
@@ -44,7 +53,11 @@ const ABOUT_ONESELF = [
   'POST /invites/redeem',
 ];
 
-const namesUnder = (rule: string) => routes.filter(({ access }) => access === rule).map(({ name }) => name).sort();
+const namesUnder = (rule: string) =>
+  routes
+    .filter(({ access }) => access === rule)
+    .map(({ name }) => name)
+    .sort();
 
 test('only the expected routes need no role', () => {
   expect(namesUnder('public')).toEqual(PUBLIC.sort());
@@ -53,21 +66,31 @@ test('only the expected routes need no role', () => {
 
 const guarded = routes
   .filter(({ access }) => access !== 'public')
-  .sort((one, other) => Number(one.method === 'DELETE') - Number(other.method === 'DELETE'));
+  .sort(
+    (one, other) =>
+      Number(one.method === 'DELETE') - Number(other.method === 'DELETE'),
+  );
 
 test.each(guarded)('$name keeps to its rule: $access', async (route) => {
   const refused = REFUSED_UNDER[route.access as keyof typeof REFUSED_UNDER];
   expect(refused, 'a stated rule').toBeDefined();
   const anywhere = route.path.replace(/\{\w+\}/g, world.location.id);
-  expect(outcome(await server.stranger.send(route.method, anywhere))).toBe('401 no_session');
+  expect(outcome(await server.stranger.send(route.method, anywhere))).toBe(
+    '401 no_session',
+  );
   if (route.access === 'signed_in') return;
 
   const request = await sampleRequest(route, world);
   const path = pathOf(route, request);
   for (const [who, client] of Object.entries(refused))
-    expect(outcome(await client.send(route.method, path, request.body)), who).toMatch(/^(403 forbidden|404 not_found)$/);
+    expect(
+      outcome(await client.send(route.method, path, request.body)),
+      who,
+    ).toMatch(/^(403 forbidden|404 not_found)$/);
 
   // Shows that those refusals were about the person and not about the request.
   const reply = await world.owner.send(route.method, path, request.body);
-  expect([400, 401, 403, 404, 500], JSON.stringify(reply.body)).not.toContain(reply.status);
+  expect([400, 401, 403, 404, 500], JSON.stringify(reply.body)).not.toContain(
+    reply.status,
+  );
 });

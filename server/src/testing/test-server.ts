@@ -71,12 +71,10 @@ export async function startTestServer({
   const connection = await openTestDatabase();
   if (!sample) {
     await migrateDatabase(connection.db);
-    await connection.db
-      .insert(installation)
-      .values({
-        demo: isDemo(settings),
-        created_at: new Date(now).toISOString(),
-      });
+    await connection.db.insert(installation).values({
+      demo: isDemo(settings),
+      created_at: new Date(now).toISOString(),
+    });
   }
   const storage = {
     connection,

@@ -85,13 +85,11 @@ export function openSession(
         })
         .returning(),
     );
-    await tx
-      .insert(sessions)
-      .values({
-        token_hash: sha256(token),
-        user_id: user.id,
-        last_used_at: toIso(clock.now()),
-      });
+    await tx.insert(sessions).values({
+      token_hash: sha256(token),
+      user_id: user.id,
+      last_used_at: toIso(clock.now()),
+    });
     return { token, user };
   });
 }
