@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PROCEDURE_BODY_MAX_LENGTH } from '../handbook/limits';
 import { id, instant, language, optionalText, text } from '../shared/schemas';
+import { ASSIGNEE_TYPES, PRIORITIES } from '../tasks/choices';
 import {
   QUESTION_MAX_LENGTH,
   TASK_SENTENCE_MAX_LENGTH,
@@ -38,9 +39,9 @@ export type TaskSentence = z.infer<typeof taskSentence>;
 /** A field is null where the sentence leaves it unsure. */
 export const taskDraft = z.object({
   title: z.string().nullable(),
-  priority: z.enum(['low', 'normal', 'high']).nullable(),
+  priority: z.enum(PRIORITIES).nullable(),
   due_at: instant.nullable(),
-  assignee_type: z.enum(['person', 'group', 'team']).nullable(),
+  assignee_type: z.enum(ASSIGNEE_TYPES).nullable(),
   assignee_id: id.nullable(),
 });
 export type TaskDraft = z.infer<typeof taskDraft>;

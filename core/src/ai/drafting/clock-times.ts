@@ -1,0 +1,124 @@
+import { BY } from './days';
+import { NUMBER, NUMBER_WORDS, numberOf } from './numbers';
+import {
+  CLAUSE_END,
+  CLAUSE_START,
+  type Found,
+  phrase,
+  type Sentence,
+} from './sentence';
+
+export interface ClockTime {
+  hour: number;
+  minute: number;
+  /** False for "by 6", which may be morning or evening. */
+  exact: boolean;
+}
+
+export interface DayPart {
+  half: 'am' | 'pm';
+  /** The deadline when no hour is given: the part's end. */
+  ends: string;
+}
+
+export const END_OF_DAY = '23:59';
+
+const AFTER_A_DAY_OR_HOUR = String.raw`(?<=\| )`;
+const DAY_PARTS: [string, DayPart][] = [
+  [
+    `(?:in|${BY}) (?:the )?morning|${AFTER_A_DAY_OR_HOUR}(?:morning|ryt[oa])|ryte|(?:is|iki) ryto|iki pietu|priespiet`,
+    { half: 'am', ends: '12:00' },
+  ],
+  [
+    `(?:in|${BY}) (?:the )?afternoon|${AFTER_A_DAY_OR_HOUR}(?:afternoon|dienos(?! pabaig))|po pietu|popiete?`,
+    { half: 'pm', ends: '17:00' },
+  ],
+  [
+    `(?:${BY} )?(?:tonight|(?:the )?end of (?:the )?day|eod)|(?:in|${BY}) (?:the )?evening|at night|${AFTER_A_DAY_OR_HOUR}(?:evening|night|vakar[oa])|vakare|sivakar|iki vakaro|(?:iki )?dienos (?:pabaigos|galo)`,
+    { half: 'pm', ends: END_OF_DAY },
+  ],
+];
+const DAY_PART_PATTERNS = DAY_PARTS.map(([source, part]) => ({
+  pattern: phrase(source),
+  part,
+}));
+
+export function takeDayParts(sentence: Sentence): DayPart[] {
+  return DAY_PART_PATTERNS.flatMap(({ pattern, part }) =>
+    sentence.takeAll(pattern).map(() => part),
+  );
+}
+
+const NAMED_TIME = phrase(
+  `(?:${BY} )?(?:(?:12 )?(?<noon>noon|midday|vidurdien(?:io|i))|midnight|vidurnak(?:cio|ti))`,
+);
+
+const HOUR_WORD = String.raw`val\.?|valand(?:a|os|ai|u)|h`;
+const CLOCK_TIME = phrase(
+  `(?<by>${BY} )?(?:(?:around|about|apie) )?` +
+    `(?:(?<lead>half(?: past)?|(?:a )?quarter (?:past|to)|puses?) )?` +
+    `(?<hour>${NUMBER})` +
+    String.raw`(?:(?<mark>[:.])(?<digits>\d\d)| (?:oh )?(?<words>${NUMBER_WORDS}|[0-5]\d))?` +
+    String.raw`(?: ?(?:(?<half>[ap])\.? ?m\.?|(?<oclock>o'? ?clock)|(?<hourWord>${HOUR_WORD})))?(?: sharp)?`,
+);
+
+const MEASURE =
+  /^ ?(?:[°%€$£]|[.,/-]\d|(?:degrees?|percent|euros?|eur|kg|g|l|ml|c|laipsn\w+|proc\w*)\b)/;
+const STARTS_CLAUSE = RegExp(`${CLAUSE_START}$`);
+const GOES_ON = RegExp(
+  String.raw`^(?:${CLAUSE_END}| (?:please|for|and|in the|at night|tonight|ryt[oe]|vakar[oe]|dienos|po pietu|prasau|ir)\b)`,
+);
+
+/** A number is a time only with a sign of it: "at 5 degrees" and "by 2 boxes" are not. */
+function isTime(sentence: Sentence, found: Found, names: RegExp): boolean {
+  const { by, lead, mark, half, oclock, hourWord } = found.parts;
+  const [before, after] = [sentence.before(found), sentence.after(found)];
+  if (MEASURE.test(after)) return false;
+  if (!by && /\b(?:the|every|from|for|after|to|kas|nuo|po) $/.test(before))
+    return false;
+  if (half || oclock || mark === ':') return true;
+
+  const followsDay = before.endsWith('| ');
+  if (hourWord)
+    return (
+      Boolean(by) ||
+      STARTS_CLAUSE.test(before) ||
+      numberOf(found.parts.hour ?? '') > 5
+    );
+  if (/^ (?:ryto|vakaro)\b/.test(after)) return true;
+  if (by && STARTS_CLAUSE.test(before)) return true;
+  const endsThere = GOES_ON.test(after) || names.test(after);
+  return endsThere && Boolean(by ?? lead ?? followsDay);
+}
+
+function readClockTime({ parts, text }: Found): ClockTime {
+  const { lead = '', digits, words, half, hourWord } = parts;
+  let hour = numberOf(parts.hour ?? '');
+  let minute = numberOf(digits ?? words ?? '0');
+  // "Pusę šešių" is half of the sixth hour, where "half six" is past it.
+  if (/^puse|to$/.test(lead)) hour = hour - 1 || 12;
+  if (lead) minute = /to$/.test(lead) ? 45 : /quarter/.test(lead) ? 15 : 30;
+  if (half && hour <= 12)
+    return { hour: (hour % 12) + (half === 'p' ? 12 : 0), minute, exact: true };
+
+  const isLithuanian = Boolean(hourWord) || /\biki\b/.test(text);
+  const isPadded = parts.hour?.startsWith('0') ?? false;
+  const exact = hour >= 12 || isPadded || (isLithuanian && Boolean(digits));
+  return hour === 24
+    ? { hour: 23, minute: 59, exact }
+    : { hour, minute, exact };
+}
+
+/** `names` matches a text that starts with an assignee, since speech has no commas. */
+export function takeClockTimes(sentence: Sentence, names: RegExp): ClockTime[] {
+  const named = sentence.takeAll(NAMED_TIME).map(({ parts }) => ({
+    hour: parts.noon ? 12 : 23,
+    minute: parts.noon ? 0 : 59,
+    exact: true,
+  }));
+  const numbered = sentence
+    .find(CLOCK_TIME)
+    .filter((found) => isTime(sentence, found, names));
+  for (const found of numbered) sentence.take(found);
+  return [...named, ...numbered.map(readClockTime)];
+}

@@ -1,0 +1,125 @@
+import {
+  type Block,
+  isListItem,
+  toBlocks,
+  toMarkdown,
+} from '../../handbook/blocks';
+import { PROCEDURE_TITLE_MAX_LENGTH } from '../../handbook/limits';
+import { capitalised, sentencesOf } from '../../handbook/wording';
+import type { ProcedureDraft } from '../schemas';
+
+/** A line this long that stops mid-sentence was probably wrapped by the page. */
+const WRAPPED_LINE_LENGTH = 55;
+const SPOKEN_TITLE_MAX_WORDS = 8;
+
+const NEXT_STEP =
+  /(?:^|[ ,]+)(?:and |ir |o )?(?:first of all|(?<!the |in )first(?! aid| in| out)|then|after that|afterwards|(?<!the )next(?! to| day| morning)|finally|lastly|step (?:\d+|one|two|three|four|five|six|seven|eight|nine|ten)|pirmiausia|visų pirma|tada|tuomet|po to|paskui|galiausiai)[ ,:]+/iu;
+
+function cleanLines(text: string): string {
+  return text
+    .normalize()
+    .replace(/\r\n?|[\f\v\u2028\u2029]/g, '\n')
+    .replace(/[^\P{Cc}\n\t]|[\p{Cs}\u00ad\u200b\ufeff]/gu, '')
+    .split('\n')
+    .map((line) => {
+      const indent = /^( {2}|\t)/.test(line) ? '  ' : '';
+      const words = line.replace(/\s+/g, ' ').trim();
+      return (
+        indent +
+        words
+          .replace(/^[-=_*]{3,}$/, '')
+          .replace(/^(?:[•◦▪●○■□☐✓·\uf0a7\uf0b7] ?|[–—] )/, '- ')
+          .replace(
+            /^(?:step (\d{1,3})[.:)]|(\d{1,3})[.)](?=\p{L})) ?/iu,
+            '$1$2. ',
+          )
+          .replace(/\*\*([^*]{1,200})\*\*/g, '$1')
+      );
+    })
+    .join('\n');
+}
+
+function unwrapped(blocks: Block[]): Block[] {
+  const joined: Block[] = [];
+  let above = '';
+  for (const block of blocks) {
+    const last = joined.at(-1);
+    const continues =
+      block.kind === 'paragraph' &&
+      last?.kind !== 'heading' &&
+      above.length >= WRAPPED_LINE_LENGTH &&
+      !/[.!?:]$/.test(above) &&
+      /^[\p{Ll}\d(]/u.test(block.text);
+    if (last && continues) last.text += ` ${block.text}`;
+    else joined.push({ ...block });
+    above = block.text;
+  }
+  return joined;
+}
+
+/** A list that is indented as a whole is not nested in anything. */
+function outdented(blocks: Block[]): Block[] {
+  const hasOuterItem = blocks.some(
+    (block) => 'nested' in block && !block.nested,
+  );
+  return blocks.map((block) =>
+    'nested' in block && !hasOuterItem ? { ...block, nested: false } : block,
+  );
+}
+
+function asSteps(texts: string[]): Block[] {
+  return texts.map((text, index) => ({
+    kind: 'step',
+    number: index + 1,
+    nested: false,
+    text: capitalised(text),
+  }));
+}
+
+function asTitle(text: string): string {
+  return capitalised(text.replace(/[.:,]$/, ''));
+}
+
+/** One run of words, as a voice note gives: steps start at sentences and at words like "then". */
+function fromSpeech(text: string): ProcedureDraft {
+  const [opening = '', ...others] = sentencesOf(
+    text.replace(
+      /^([^:.]{3,80}): (\p{L})/u,
+      (_, head: string, letter: string) => `${head}. ${letter.toUpperCase()}`,
+    ),
+  )
+    .flatMap((sentence) => sentence.split(NEXT_STEP))
+    .filter((piece, index) => index === 0 || piece !== '');
+  const hasTitle =
+    others.length > 0 &&
+    opening.split(' ').length <= SPOKEN_TITLE_MAX_WORDS &&
+    opening.length <= PROCEDURE_TITLE_MAX_LENGTH;
+  return {
+    title: hasTitle ? asTitle(opening) : '',
+    body_markdown: toMarkdown(
+      asSteps(hasTitle ? others : [opening, ...others]),
+    ),
+  };
+}
+
+function isTitle({ kind, text }: Block): boolean {
+  if (text.length > PROCEDURE_TITLE_MAX_LENGTH) return false;
+  return kind === 'heading' || (kind === 'paragraph' && !/[.!,;]$/.test(text));
+}
+
+/** Splits text into a title and steps, keeping whatever structure it already has. */
+export function draftProcedureByRules(text: string): ProcedureDraft {
+  const blocks = outdented(unwrapped(toBlocks(cleanLines(text))));
+  const [first] = blocks;
+  if (!first) return { title: '', body_markdown: '' };
+  if (blocks.length === 1 && !isListItem(first)) return fromSpeech(first.text);
+
+  const body = isTitle(first) ? blocks.slice(1) : blocks;
+  const isPlain = body.every(({ kind }) => kind === 'paragraph');
+  const lines = body.map((block) => block.text);
+  const steps = lines.length === 1 ? lines.flatMap(sentencesOf) : lines;
+  return {
+    title: isTitle(first) ? asTitle(first.text) : '',
+    body_markdown: toMarkdown(isPlain ? asSteps(steps) : body),
+  };
+}

@@ -1,0 +1,41 @@
+import { foldInPlace } from './sentence';
+
+/** A folded Lithuanian ending, its dative and vocative, then its genitive and accusative. */
+const DECLENSIONS: [string, string[], string[]][] = [
+  ['ius', ['iui', 'iau'], ['iaus', 'iu']],
+  ['us', ['ui', 'au'], ['aus', 'u']],
+  ['as', ['ui', 'ai', 'au', ''], ['o', 'a']],
+  ['is', ['iui', 'i'], ['io']],
+  ['ys', ['iui', 'y'], ['io', 'i']],
+  ['ai', ['ams'], ['u', 'us']],
+  ['os', ['oms'], ['u', 'as']],
+  ['es', ['ems'], ['iu']],
+  ['a', ['ai'], ['os']],
+  ['e', ['ei'], ['es']],
+  ['', ['ui', 'ai'], ['o']],
+];
+
+export interface NameForms {
+  exact: string;
+  /** Forms that address someone or give them something: Tomui, Tomai, Tom. */
+  addressed: string[];
+  /** Forms that name an assignee only after a word such as "paprašyk": Tomo. */
+  oblique: string[];
+}
+
+export function formsOf(word: string): NameForms {
+  const exact = foldInPlace(word);
+  const [ending = '', addressed = [], oblique = []] =
+    DECLENSIONS.find(([each]) => exact.endsWith(each)) ?? [];
+  const stem = exact.slice(0, exact.length - ending.length);
+  const inflect = (endings: string[]): string[] =>
+    endings
+      .map((each) =>
+        // Kęstutis gives Kęstučiui, and Gedis gives Gedžiui.
+        /^i[aou]/.test(each)
+          ? stem.replace(/t$/, 'c').replace(/d$/, 'dz') + each
+          : stem + each,
+      )
+      .filter((form) => form.length >= 3);
+  return { exact, addressed: inflect(addressed), oblique: inflect(oblique) };
+}

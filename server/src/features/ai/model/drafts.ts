@@ -1,0 +1,113 @@
+import {
+  type Assignee,
+  NOBODY,
+  type Roster,
+  WHOLE_TEAM,
+} from '@shift-staff/core/ai/drafting/assignee';
+import { takeDeadline } from '@shift-staff/core/ai/drafting/deadline';
+import type { DraftContext } from '@shift-staff/core/ai/drafting/draft-task';
+import { agreed, Sentence } from '@shift-staff/core/ai/drafting/sentence';
+import type { ProcedureDraft, TaskDraft } from '@shift-staff/core/ai/schemas';
+import { procedureText } from '@shift-staff/core/handbook/schemas';
+import { stemsOf } from '@shift-staff/core/handbook/terms';
+import { text as storableText } from '@shift-staff/core/shared/schemas';
+import { PRIORITIES } from '@shift-staff/core/tasks/choices';
+import { TITLE_MAX_LENGTH } from '@shift-staff/core/tasks/limits';
+import { z } from 'zod';
+import type { ModelServer } from './servers';
+
+/** A draft rewords what was said. One made mostly of other words is the model's invention. */
+function assertDrawnFrom(source: string, draft: string): void {
+  const known = stemsOf(source);
+  const used = [...stemsOf(draft)];
+  if (
+    used.filter((stem) => known.has(stem)).length * 2 <
+    Math.max(used.length, 1)
+  )
+    throw new Error('The draft is not drawn from the text');
+}
+
+function assigneeChoices({ people, groups }: Roster): [string, Assignee][] {
+  return [
+    ['the whole team', WHOLE_TEAM],
+    ...people.map(({ id, name }): [string, Assignee] => [
+      name,
+      { assignee_type: 'person', assignee_id: id },
+    ]),
+    ...groups.map(({ id, name }): [string, Assignee] => [
+      `${name} (group)`,
+      { assignee_type: 'group', assignee_id: id },
+    ]),
+  ];
+}
+
+const TASK_INSTRUCTIONS = `You fill in a task form from one sentence in English or Lithuanian. Reply in JSON.
+Use null for anything that the sentence does not clearly say.
+title: what must be done, in the sentence's own language and words, without the deadline, priority or assignee.
+priority: low, normal or high.
+deadline: in English, in one of these forms, with no date arithmetic: "18:00", "today", "tomorrow 09:30",
+"friday", "next monday 08:00", "15 march 12:00", "tomorrow morning", "in 30 minutes", "in 2 days".
+assignee: who must do it, exactly one of these names:`;
+
+export async function draftTaskByModel(
+  chat: ModelServer,
+  text: string,
+  context: DraftContext,
+  signal: AbortSignal,
+): Promise<TaskDraft> {
+  const choices = assigneeChoices(context);
+  const names = [...new Set(choices.map(([name]) => name))];
+  const fields = await chat.complete(
+    {
+      instructions: `${TASK_INSTRUCTIONS} ${JSON.stringify(names)}`,
+      input: text,
+      maxTokens: 400,
+      shape: z.object({
+        title: storableText(TITLE_MAX_LENGTH).nullable(),
+        priority: z.enum(PRIORITIES).nullable(),
+        deadline: z.string().max(40).nullable(),
+        assignee: z.enum(names).nullable(),
+      }),
+    },
+    signal,
+  );
+  if (fields.title !== null) assertDrawnFrom(text, fields.title);
+  const named = choices.filter(([name]) => name === fields.assignee);
+  return {
+    title: fields.title,
+    priority: fields.priority,
+    due_at: takeDeadline(new Sentence(fields.deadline ?? ''), context),
+    ...(agreed(named.map(([, assignee]) => assignee)) ?? NOBODY),
+  };
+}
+
+const PROCEDURE_INSTRUCTIONS = `You turn a manager's notes into a procedure for a staff handbook. Reply in JSON.
+title: a few words. steps: one instruction each, in order, without numbers in front.
+Write in the language of the notes. Keep every fact and figure, and add none.`;
+
+export async function draftProcedureByModel(
+  chat: ModelServer,
+  text: string,
+  signal: AbortSignal,
+): Promise<ProcedureDraft> {
+  const { title, steps } = await chat.complete(
+    {
+      instructions: PROCEDURE_INSTRUCTIONS,
+      input: text,
+      maxTokens: 200 + text.length,
+      shape: z.object({
+        title: procedureText.shape.title,
+        steps: z.array(z.string().min(1)).min(1),
+      }),
+    },
+    signal,
+  );
+  assertDrawnFrom(text, steps.join(' '));
+  const body_markdown = steps
+    .map(
+      (step, index) =>
+        `${index + 1}. ${step.replace(/^\d+[.)] /, '').replace(/\s+/g, ' ')}`,
+    )
+    .join('\n');
+  return procedureText.parse({ title, body_markdown });
+}
