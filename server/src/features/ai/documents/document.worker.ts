@@ -11,8 +11,8 @@ new Worker(
   { eval: true, execArgv: [] },
 ).unref();
 
-process.once('message', (base64: string) => {
-  void readDocument(Buffer.from(base64, 'base64')).then((result) =>
+process.once('message', (bytes: Buffer) => {
+  void readDocument(bytes).then((result) =>
     process.send?.(result),
   );
 });
