@@ -11,7 +11,7 @@ const ENDINGS: [RegExp, string][] = [
   [/(?<=...)(?:uo|[yeio])?(?:ti|kite|kit)$|(?<=....)(?:yk|uok)$/, ''],
   [/(?<=..[^s])s$/, ''],
   [/(?<=...)(?:ing|ed)$|(?<=....)(?:ly|ation|ment)$/, ''],
-  [/(?<=....)(?:uose|[oeyu]je|[oey]se|[oei]mi|[aoe]m)$/, ''],
+  [/(?<=...)(?:uose|[oeyu]je|[oey]se|[oei]mi)$|(?<=....)[aoe]m$/, ''],
   [/(?<=..)ci(?:[ou]|ui|ai)?$/, 't'],
   [/(?<=..)dzi(?:[ou]|ui|ai)?$/, 'd'],
   [/(?<=...)[aeiouy]+$/, ''],

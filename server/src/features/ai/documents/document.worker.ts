@@ -12,7 +12,5 @@ new Worker(
 ).unref();
 
 process.once('message', (bytes: Buffer) => {
-  void readDocument(bytes).then((result) =>
-    process.send?.(result),
-  );
+  void readDocument(bytes).then((result) => process.send?.(result));
 });

@@ -1,0 +1,153 @@
+import { PROCEDURE_BODY_MAX_LENGTH } from '@shift-staff/core/handbook/limits';
+import { randomUUID } from 'node:crypto';
+import { afterAll, describe, expect, test } from 'vitest';
+import { outcome } from '../../testing/client';
+import { type Cafe, newCafe } from '../../testing/fixtures';
+import { startTestServer } from '../../testing/test-server';
+import { SAMPLE_PROCEDURES } from './sample-procedures';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const CLOSING = {
+  title: 'Closing',
+  body_markdown: '1. Lock the door\n2. Set the alarm',
+};
+const write = ({ manager, location }: Cafe, fields: object = {}) =>
+  manager.post('/procedures', {
+    location_id: location.id,
+    ...CLOSING,
+    source: 'typed',
+    state: 'published',
+    ...fields,
+  });
+
+test('staff read what is published, and lose sight of it when it is unpublished', async () => {
+  const cafe = await newCafe(server);
+  const { manager, staff, location } = cafe;
+  const list = `/procedures?location=${location.id}`;
+  const live = await staff.listen(location.id);
+  await write(cafe, { title: 'Not ready', state: 'draft' });
+  const { id } = await write(cafe);
+
+  expect((await live.next('procedure.updated')).id).toBe(id);
+  expect(await staff.get(`/procedures/${id}`)).toMatchObject(CLOSING);
+  expect(await staff.all(list)).toMatchObject([
+    { id, excerpt: 'Lock the door Set the alarm' },
+  ]);
+
+  await manager.patch(`/procedures/${id}`, { state: 'draft' });
+  expect((await live.next('procedure.updated')).id).toBe(id);
+  expect(outcome(await staff.send('GET', `/procedures/${id}`))).toBe(
+    '404 not_found',
+  );
+  expect(await staff.all(`${list}&q=alarm`)).toEqual([]);
+  expect(await manager.all(`${list}&q=alarm`)).toHaveLength(2);
+  live.close();
+});
+
+test('publishing again after a lost reply stores one procedure, with the latest text', async () => {
+  const cafe = await newCafe(server);
+  const id = randomUUID();
+  const [first, ...repeats] = await Promise.all(
+    [1, 2, 3].map(() => write(cafe, { id })),
+  );
+  expect(repeats).toEqual([first, first]);
+  expect(await write(cafe, { id, title: 'Closing up' })).toMatchObject({
+    id,
+    title: 'Closing up',
+  });
+  expect(
+    await cafe.staff.all(`/procedures?location=${cafe.location.id}`),
+  ).toHaveLength(1);
+  await expect(write(await newCafe(server), { id })).rejects.toThrow(
+    'id_taken',
+  );
+});
+
+test("an edit does not overwrite a colleague's unseen, and can be repeated", async () => {
+  const cafe = await newCafe(server);
+  const { id, revision } = await write(cafe);
+  const edit = (title: string, seen?: number) =>
+    cafe.manager.send('PATCH', `/procedures/${id}`, { title, revision: seen });
+
+  expect(outcome(await edit('Mine', revision))).toBe('200');
+  expect(outcome(await edit('Mine', revision))).toBe('200');
+  expect(outcome(await edit('Theirs', revision))).toBe('409 procedure_changed');
+  expect((await edit('Theirs')).body).toMatchObject({
+    ...CLOSING,
+    title: 'Theirs',
+    state: 'published',
+    revision: 3,
+  });
+});
+
+test('the longest procedure is stored whole, and a longer or empty one is refused', async () => {
+  const cafe = await newCafe(server);
+  for (const letters of ['ž', '語', '#', 'a\n']) {
+    const body_markdown = letters
+      .repeat(PROCEDURE_BODY_MAX_LENGTH / letters.length)
+      .trim();
+    expect((await write(cafe, { body_markdown })).body_markdown).toBe(
+      body_markdown,
+    );
+  }
+  for (const body_markdown of [
+    ' ',
+    'a\0',
+    'a'.repeat(PROCEDURE_BODY_MAX_LENGTH + 1),
+  ])
+    await expect(write(cafe, { body_markdown })).rejects.toThrow('400');
+});
+
+describe('search', async () => {
+  const cafe = await newCafe(server);
+  for (const procedure of SAMPLE_PROCEDURES) await write(cafe, procedure);
+  await write(cafe, {
+    title: 'Šaldytuvų valymas',
+    body_markdown: 'Išvalykite lentynas ir dėžes. Žr. Wi-Fi.',
+  });
+  const titles = async (q: string, limit = 50) =>
+    (
+      await cafe.staff.all(
+        `/procedures?location=${cafe.location.id}&limit=${limit}&q=${encodeURIComponent(q)}`,
+      )
+    ).map(({ title }) => title);
+
+  test.each([
+    ['deliveries', 'Receiving a delivery'],
+    ['CLOSE cafe', 'Closing the café'],
+    ['closin', 'Closing the café'],
+    ['allergy', 'Allergies'],
+    ['espr', 'Cleaning the espresso machine'],
+    ['mopping floors', 'Closing the café'],
+    ['saldytuvas', 'Šaldytuvų valymas'],
+    ['šaldytuve', 'Šaldytuvų valymas'],
+    ['valyti', 'Šaldytuvų valymas'],
+    ['isvalyti dezeje', 'Šaldytuvų valymas'],
+    ['wifi', 'Šaldytuvų valymas'],
+    ['prijuoste', 'Apranga ir higiena'],
+    ['gesintuvo', 'Pirmoji pagalba ir gaisras'],
+  ])('"%s" finds "%s" first', async (q, title) =>
+    expect((await titles(q))[0]).toBe(title),
+  );
+
+  test.each(['payroll', 'mop payroll', "%'&|!(:*\\", '😀', 'ﷺ ½ 𝔞𝔟𝔠𝔡𝔢'])(
+    '"%s" finds nothing',
+    async (q) => expect(await titles(q)).toEqual([]),
+  );
+
+  test('pages keep the order, with and without a search', async () => {
+    expect((await titles('')).slice(0, 2)).toEqual([
+      'Allergies',
+      'Apranga ir higiena',
+    ]);
+    for (const q of ['', 'fridge'])
+      expect(await titles(q, 2)).toEqual(await titles(q));
+    expect(await titles('fridge')).toEqual([
+      'Fridge and freezer temperatures',
+      'Closing the café',
+      'Opening the café',
+    ]);
+  });
+});
