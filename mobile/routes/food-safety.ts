@@ -1,1 +1,4 @@
-export type FoodSafetyRoutes = Record<never, never>;
+export type FoodSafetyRoutes = {
+  FoodSafety: undefined;
+  Equipment: { id: string };
+};

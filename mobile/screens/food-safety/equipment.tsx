@@ -1,0 +1,3 @@
+export function EquipmentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoodSafetyScreen(): null {
+  return null;
+}

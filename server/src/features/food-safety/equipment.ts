@@ -1,0 +1,127 @@
+import type {
+  Equipment,
+  EquipmentChange,
+  NewEquipment,
+} from '@shift-staff/core/food-safety/schemas';
+import {
+  EQUIPMENT_MAX,
+  isValidRange,
+} from '@shift-staff/core/food-safety/temperature';
+import { toIso } from '@shift-staff/core/shared/time';
+import type { Role } from '@shift-staff/core/team/roles';
+import type { Location } from '@shift-staff/core/team/schemas';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { requireRole, type Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import { insertOnce } from '../../platform/database/query';
+import { users } from '../../platform/database/tables/accounts';
+import {
+  equipment,
+  pastRanges,
+  readings,
+} from '../../platform/database/tables/food-safety';
+import type { Services } from '../../platform/feature';
+import { found, Refusal } from '../../platform/refusal';
+import { announceChange, requireModule } from './module';
+
+export type StoredEquipment = typeof equipment.$inferSelect;
+
+/** In a transaction, `lock` makes edits and readings of this equipment take turns. */
+export async function equipmentFor(
+  db: Db,
+  actor: Actor,
+  { id, role, lock }: { id: string; role: Role; lock?: boolean },
+): Promise<{ unit: StoredEquipment; location: Location }> {
+  const query = db.select().from(equipment).where(eq(equipment.id, id));
+  const unit = found(await (lock ? query.for('no key update') : query));
+  return {
+    unit,
+    location: requireRole(actor, unit.location_id, role).location,
+  };
+}
+
+async function findEquipment(db: Db, where: SQL): Promise<Equipment[]> {
+  const last = db
+    .select()
+    .from(readings)
+    .where(eq(readings.equipment_id, equipment.id))
+    .orderBy(desc(readings.at), desc(readings.position))
+    .limit(1)
+    .as('last');
+  const joined = await db
+    .select()
+    .from(equipment)
+    .leftJoinLateral(last, sql`true`)
+    .leftJoin(users, eq(users.id, last.by))
+    .where(where);
+  return joined.map((row) => ({
+    ...row.equipment,
+    last_reading: row.last &&
+      row.users && { ...row.last, by_name: row.users.display_name },
+  }));
+}
+
+const byName = new Intl.Collator('lt', { numeric: true });
+
+export async function listEquipment(
+  db: Db,
+  locationId: string,
+): Promise<Equipment[]> {
+  const units = await findEquipment(db, eq(equipment.location_id, locationId));
+  return units.sort((one, other) => byName.compare(one.name, other.name));
+}
+
+export function addEquipment(
+  { db }: Services,
+  actor: Actor,
+  request: NewEquipment,
+): Promise<Equipment> {
+  const { location } = requireRole(actor, request.location_id, 'manager');
+  if (!isValidRange(request)) throw new Refusal('range_invalid');
+  return db.transaction(async (tx) => {
+    const { record, isNew } = await insertOnce(tx, equipment, request, [
+      'location_id',
+    ]);
+    if (isNew) {
+      requireModule(location);
+      const total = await tx.$count(
+        equipment,
+        eq(equipment.location_id, location.id),
+      );
+      if (total > EQUIPMENT_MAX)
+        throw new Refusal('list_full', { limit: EQUIPMENT_MAX });
+      await announceChange(tx, record);
+    }
+    return found(await findEquipment(tx, eq(equipment.id, record.id)));
+  });
+}
+
+export function changeEquipment(
+  { db, clock }: Services,
+  actor: Actor,
+  id: string,
+  { retired, ...fields }: EquipmentChange,
+): Promise<Equipment> {
+  return db.transaction(async (tx) => {
+    const { unit, location } = await equipmentFor(tx, actor, {
+      id,
+      role: 'manager',
+      lock: true,
+    });
+    requireModule(location);
+    const now = toIso(clock.now());
+    const changed = { ...unit, ...fields };
+    if (!isValidRange(changed)) throw new Refusal('range_invalid');
+    if (retired !== undefined)
+      changed.retired_at = retired ? (unit.retired_at ?? now) : null;
+
+    const { min_c, max_c } = unit;
+    if (changed.min_c !== min_c || changed.max_c !== max_c)
+      await tx
+        .insert(pastRanges)
+        .values({ equipment_id: id, min_c, max_c, replaced_at: now });
+    await tx.update(equipment).set(changed).where(eq(equipment.id, id));
+    await announceChange(tx, unit);
+    return found(await findEquipment(tx, eq(equipment.id, id)));
+  });
+}

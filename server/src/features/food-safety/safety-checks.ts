@@ -1,0 +1,76 @@
+import type {
+  NewSafetyCheck,
+  SafetyCheck,
+} from '@shift-staff/core/food-safety/schemas';
+import {
+  id,
+  instantInput,
+  type Page,
+  type PageQuery,
+} from '@shift-staff/core/shared/schemas';
+import { timeOfAct, toIso } from '@shift-staff/core/shared/time';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { requireRole, type Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import { insertOnce } from '../../platform/database/query';
+import { users } from '../../platform/database/tables/accounts';
+import { safetyChecks } from '../../platform/database/tables/food-safety';
+import type { Services } from '../../platform/feature';
+import { readCursor, toPage } from '../../platform/paging';
+import { announceChange, requireModule } from './module';
+
+export function logSafetyCheck(
+  { db, clock }: Services,
+  actor: Actor,
+  { at, note, ...request }: NewSafetyCheck,
+): Promise<SafetyCheck> {
+  const { location } = requireRole(actor, request.location_id, 'staff');
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const { record, isNew } = await insertOnce(
+      tx,
+      safetyChecks,
+      {
+        ...request,
+        note: note || null,
+        done_by: actor.user.id,
+        done_at: timeOfAct(at, now),
+        received_at: toIso(now),
+      },
+      ['location_id', 'done_by', 'name'],
+    );
+    if (isNew) {
+      requireModule(location);
+      await announceChange(tx, record);
+    }
+    return { ...record, done_by_name: actor.user.display_name };
+  });
+}
+
+const checkKey = z.tuple([instantInput, id]);
+
+export async function listSafetyChecks(
+  db: Db,
+  locationId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SafetyCheck>> {
+  const after = readCursor(cursor, checkKey);
+  const newestFirst = await db
+    .select({
+      ...getTableColumns(safetyChecks),
+      done_by_name: users.display_name,
+    })
+    .from(safetyChecks)
+    .innerJoin(users, eq(users.id, safetyChecks.done_by))
+    .where(
+      and(
+        eq(safetyChecks.location_id, locationId),
+        after &&
+          sql`(${safetyChecks.done_at}, ${safetyChecks.id}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(safetyChecks.done_at), desc(safetyChecks.id))
+    .limit(limit + 1);
+  return toPage(newestFirst, limit, (last) => [last.done_at, last.id]);
+}
