@@ -6,7 +6,13 @@ const clockType = z.enum(['in', 'out']);
 export const shiftState = z.enum(['open', 'closed', 'auto_closed', 'void']);
 export type ShiftState = z.infer<typeof shiftState>;
 
-export const shiftFlag = z.enum(['long_shift', 'auto_closed', 'deactivated']);
+export const shiftFlag = z.enum([
+  'long_shift',
+  'auto_closed',
+  'deactivated',
+  'added',
+  'corrected',
+]);
 export type ShiftFlag = z.infer<typeof shiftFlag>;
 
 export const shift = z.object({
@@ -51,14 +57,37 @@ export type NewClockEvent = z.infer<typeof newClockEvent>;
 export const clocked = z.object({ event: clockEvent, shift });
 export type Clocked = z.infer<typeof clocked>;
 
-export const shiftQuery = pageQuery.extend({
+/** Whose time, where and when. `all_locations` adds the caller's other ones in that business. */
+export const hoursScope = z.object({
   location: id,
-  state: shiftState.optional(),
+  all_locations: z.stringbool().optional(),
   from: localDate.optional(),
   to: localDate.optional(),
   user: id.optional(),
 });
+export type HoursScope = z.infer<typeof hoursScope>;
+
+export const shiftQuery = hoursScope.extend({
+  ...pageQuery.shape,
+  state: shiftState.optional(),
+  needs_review: z.stringbool().optional(),
+});
 export type ShiftQuery = z.infer<typeof shiftQuery>;
+
+export const totalsQuery = hoursScope.required({ from: true, to: true });
+
+export const personTotal = z.object({
+  user_id: id,
+  display_name: z.string(),
+  /** Of closed shifts, which are the only ones that count. */
+  minutes: z.int(),
+  shifts: z.int(),
+  open: z.int(),
+  /** Auto-closed shifts that wait for their real end. */
+  unfinished: z.int(),
+  needs_review: z.int(),
+});
+export type PersonTotal = z.infer<typeof personTotal>;
 
 export const workingCount = z.object({
   location_id: id,

@@ -1,9 +1,14 @@
 import type {
+  CorrectionKind,
+  CorrectionState,
+} from '@shift-staff/core/attendance/correction-schemas';
+import type {
   ClockEvent,
   ShiftFlag,
   ShiftState,
 } from '@shift-staff/core/attendance/schemas';
 import {
+  bigint,
   boolean,
   doublePrecision,
   integer,
@@ -38,4 +43,25 @@ export const shifts = pgTable('shifts', {
   state: text().$type<ShiftState>().notNull(),
   flags: text().array().$type<ShiftFlag[]>().notNull().default([]),
   needs_review: boolean().notNull().default(false),
+});
+
+export const shiftCorrections = pgTable('shift_corrections', {
+  id: uuid().primaryKey(),
+  position: bigint({ mode: 'number' }).generatedByDefaultAsIdentity(),
+  location_id: uuid().notNull(),
+  user_id: uuid().notNull(),
+  shift_id: uuid(),
+  kind: text().$type<CorrectionKind>().notNull(),
+  state: text().$type<CorrectionState>().notNull(),
+  before_started_at: instant(),
+  before_ended_at: instant(),
+  started_at: instant().notNull(),
+  ended_at: instant(),
+  reason: text().notNull(),
+  requested_by: uuid().notNull(),
+  requested_at: instant().notNull(),
+  decided_by: uuid(),
+  decided_at: instant(),
+  decision_note: text(),
+  replaces: uuid(),
 });
