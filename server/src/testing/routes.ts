@@ -92,7 +92,7 @@ async function sampleOf(
   if (schema.anyOf || schema.oneOf)
     return sampleOf((schema.anyOf ?? schema.oneOf)[0], field, world, given);
   if (schema.format === 'uuid')
-    return field === 'id'
+    return /^ids?$/.test(field)
       ? randomUUID()
       : recordId(field.replace(/_ids?$/, ''), world);
   if (schema.format === 'date')
