@@ -1,5 +1,6 @@
 import type {
   DemoPerson,
+  ProviderOption,
   SignInOptions,
 } from '@shift-staff/core/accounts/schemas';
 import {
@@ -7,11 +8,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   fetchDemoPeople,
   fetchSignInOptions,
   signIn,
 } from '@/services/account';
+import { requestProof, resumeProof } from '@/services/identity';
 import { useWrite } from './useWrite';
 
 export function useSignInOptions(): UseQueryResult<SignInOptions> {
@@ -38,4 +41,22 @@ export function useDemoSignIn(
     send: (display_name: string) =>
       signIn({ provider: 'demo', token: key, display_name }),
   });
+}
+
+/** Starts a sign-in with a provider. Without one, it finishes a sign-in that the page has returned from. */
+export function useProviderSignIn(): UseMutationResult<
+  void,
+  Error,
+  ProviderOption | null
+> {
+  const attempt = useWrite({
+    async send(option: ProviderOption | null) {
+      const proof = await (option ? requestProof(option) : resumeProof());
+      if (proof) await signIn(proof);
+    },
+    inlineError: true,
+  });
+  const { mutate } = attempt;
+  useEffect(() => mutate(null), [mutate]);
+  return attempt;
 }

@@ -1,1 +1,6 @@
-export type SetupRoutes = Record<never, never>;
+export type SetupRoutes = {
+  Join: undefined;
+  NewBusiness: undefined;
+  NewLocation: undefined;
+  LocationSettings: undefined;
+};

@@ -14,6 +14,11 @@ import {
   Text,
 } from '@/components/kit';
 import { ReportsRow } from '@/components/reports/ReportsRow';
+import {
+  JoinRow,
+  NewBusinessRow,
+  SettingsRow,
+} from '@/components/shell/AccountRows';
 import { LocationSwitcher } from '@/components/shell/LocationSwitcher';
 import { ChecklistsRow } from '@/components/tasks/ChecklistsRow';
 import { useMe } from '@/contexts/AccountContext';
@@ -24,7 +29,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { user } = useMe();
-  const { role, isManager } = useWorkplace();
+  const { role, isManager, isOwner } = useWorkplace();
   return (
     <Screen
       header={
@@ -51,16 +56,27 @@ export function MoreScreen(): ReactElement {
         <MenuGroup label={t('account.manage')}>
           <ChecklistsRow />
           <ReportsRow />
+          <MenuRow
+            icon="map-pin"
+            iconColor="red"
+            title={t('setup.locationSettings')}
+            detail={t('setup.locationSettingsDetail')}
+            onPress={() => navigation.navigate('LocationSettings')}
+          />
+          {isOwner && (
+            <MenuRow
+              icon="plus-square"
+              title={t('setup.addLocation')}
+              detail={t('setup.addLocationDetail')}
+              onPress={() => navigation.navigate('NewLocation')}
+            />
+          )}
         </MenuGroup>
       )}
       <MenuGroup label={t('account.account')}>
-        <MenuRow
-          icon="settings"
-          iconColor="body"
-          title={t('account.settings')}
-          detail={t('account.settingsDetail')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <SettingsRow />
+        <JoinRow />
+        <NewBusinessRow />
       </MenuGroup>
     </Screen>
   );

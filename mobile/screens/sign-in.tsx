@@ -59,7 +59,9 @@ export function SignInScreen(): ReactElement {
             <Note tone="warning" message={t('account.sessionEnded')} />
           )}
           <Loaded query={options}>
-            {({ demo }) => (demo ? <DemoSignIn /> : <ProviderButtons />)}
+            {({ demo, providers }) =>
+              demo ? <DemoSignIn /> : <ProviderButtons providers={providers} />
+            }
           </Loaded>
         </Stack>
       </Screen>

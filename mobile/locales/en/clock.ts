@@ -15,9 +15,6 @@ export const clock = {
   whyTitle: 'Check that you’re on site',
   whyMessage:
     'Your location is read once each time you clock in or out, and never in the background. Your manager sees your distance from the site, not a map.',
-  whySiteTitle: 'Use your position',
-  whySiteMessage:
-    'Your location is read once, to place the site or to check where it is. It is never read in the background.',
   notNow: 'Not now',
   browserSettingsTitle: 'Allow location in your browser',
   browserSettings:

@@ -1,5 +1,5 @@
 export const setup = {
-  welcome: 'Welcome, {{name}}',
+  welcome: 'Welcome',
   welcomeDetail: 'Join your team, or set up a business of your own.',
   join: 'Enter an invite code',
   joinDetail: 'From your manager',
@@ -42,6 +42,10 @@ export const setup = {
   radiusPresets: 'Usual radii',
   radiusRange: 'Use a whole number from {{min}} to {{max}}.',
   timezone: 'Time zone',
+  whyTitle: 'Use your position',
+  whyMessage:
+    'Your location is read once, to place the site or to check where it is. It is never read in the background.',
+  checkFields: 'Check the fields marked in red.',
   farTitle: 'This site is {{distance}} from you',
   farMessage:
     'People can clock in only within {{radius}} of it. If you are at the site now, the coordinates are wrong.',

@@ -15,9 +15,6 @@ export const clock = {
   whyTitle: 'Patikrinsime, ar esate darbo vietoje',
   whyMessage:
     'Vieta nustatoma vieną kartą, kai pradedate ar baigiate pamainą, ir niekada fone. Vadovas mato tik atstumą iki darbo vietos, ne žemėlapį.',
-  whySiteTitle: 'Naudosime jūsų vietą',
-  whySiteMessage:
-    'Vieta nustatoma vieną kartą, darbo vietai pažymėti arba patikrinti. Fone ji niekada nenustatoma.',
   notNow: 'Ne dabar',
   browserSettingsTitle: 'Leiskite naršyklei nustatyti vietą',
   browserSettings:

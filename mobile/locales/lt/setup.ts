@@ -1,5 +1,5 @@
 export const setup = {
-  welcome: 'Sveiki, {{name}}',
+  welcome: 'Sveiki!',
   welcomeDetail: 'Prisijunkite prie komandos arba sukurkite savo įmonę.',
   join: 'Įvesti kvietimo kodą',
   joinDetail: 'Jį duoda vadovas',
@@ -44,6 +44,10 @@ export const setup = {
   radiusPresets: 'Įprasti spinduliai',
   radiusRange: 'Įveskite sveikąjį skaičių nuo {{min}} iki {{max}}.',
   timezone: 'Laiko juosta',
+  whyTitle: 'Naudosime jūsų vietą',
+  whyMessage:
+    'Vieta nustatoma vieną kartą, darbo vietai pažymėti arba patikrinti. Fone ji niekada nenustatoma.',
+  checkFields: 'Patikrinkite raudonai pažymėtus laukus.',
   farTitle: 'Ši vieta yra už {{distance}} nuo jūsų',
   farMessage:
     'Pamainą bus galima pradėti tik {{radius}} spinduliu nuo jos. Jei dabar esate darbo vietoje, koordinatės klaidingos.',

@@ -1,0 +1,107 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import fs from 'node:fs';
+import path from 'node:path';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  // Not the site's zone, so that a time shown in the phone's own fails a test.
+  timezoneId: 'Europe/London',
+} satisfies BrowserContextOptions;
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** CHROMIUM_PATH, else a Chromium on PATH. Undefined leaves Playwright to use its own. */
+export function installedChromium() {
+  const onPath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder) => BROWSER_NAMES.map((name) => path.join(folder, name)));
+  return process.env.CHROMIUM_PATH ?? onPath.find(fs.existsSync);
+}
+
+export function launchOptions(...args: string[]) {
+  return { executablePath: installedChromium(), args };
+}
+
+/** A camera and a microphone that play files (y4m or mjpeg; wav), or Chromium's test pattern and beep. */
+export function fakeDevices({
+  video,
+  audio,
+}: { video?: string; audio?: string } = {}) {
+  return launchOptions(
+    '--use-fake-device-for-media-stream',
+    ...(video ? [`--use-file-for-fake-video-capture=${video}`] : []),
+    ...(audio ? [`--use-file-for-fake-audio-capture=${audio}`] : []),
+  );
+}
+
+export interface Position {
+  lat: number;
+  lng: number;
+  accuracy_m: number;
+}
+
+export interface OpenOptions extends BrowserContextOptions {
+  /** Under /app/, such as "team". */
+  path?: string;
+  /** Where the phone is. Giving it also grants location access. */
+  at?: Position;
+  /** The location chosen in the switcher. */
+  location?: { id: string };
+  /** Runs before the app loads, to add routes or scripts. */
+  prepare?: (page: Page) => unknown;
+}
+
+const toGeolocation = ({ lat, lng, accuracy_m }: Position) => ({
+  latitude: lat,
+  longitude: lng,
+  accuracy: accuracy_m,
+});
+
+export function moveTo(page: Page, at: Position) {
+  return page.context().setGeolocation(toGeolocation(at));
+}
+
+export interface Visitor {
+  url: string;
+  /** Empty for someone who is not signed in. */
+  token: string;
+  id: string;
+}
+
+/** Opens the app on a phone of its own, signed in as this person. */
+export async function openApp(
+  browser: Browser,
+  { url, token, id }: Visitor,
+  {
+    path = '',
+    at,
+    location,
+    prepare,
+    permissions = [],
+    ...options
+  }: OpenOptions = {},
+) {
+  const stored = {
+    ...(token && { session: { token, user_id: id } }),
+    ...(location && { [`personal:${id}:location`]: location.id }),
+  };
+  const localStorage = Object.entries(stored).map(([name, value]) => ({
+    name,
+    value: JSON.stringify(value),
+  }));
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: url,
+    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
+    geolocation: at && toGeolocation(at),
+    permissions: at ? ['geolocation', ...permissions] : permissions,
+    ...options,
+  });
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(`/app/${path}`);
+  return page;
+}

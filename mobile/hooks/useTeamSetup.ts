@@ -1,0 +1,83 @@
+import type { CreatedInvite, SiteFields } from '@shift-staff/core/team/schemas';
+import type { Role } from '@shift-staff/core/team/roles';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
+import { newId } from '@/services/ids';
+import { createInvite } from '@/services/team';
+import { useAppNavigation } from './useAppNavigation';
+import { useLeaveGuard } from './useLeaveGuard';
+import type { SiteForm } from './useSiteForm';
+import { useWrite } from './useWrite';
+
+/** Opens Home at a location that the person has just joined or made. */
+export function useEnterLocation(): (locationId: string) => void {
+  const switchTo = useSwitchLocation();
+  const navigation = useAppNavigation();
+  return (locationId) => {
+    switchTo(locationId);
+    navigation.popTo('Tabs', { screen: 'Home' });
+  };
+}
+
+interface SiteSaving<Reply> {
+  form: SiteForm;
+  /** Unsaved text outside the site's own fields. */
+  hasOtherChanges?: boolean;
+  /** `id` stays the same for every attempt, so that a lost reply makes no second record. */
+  send: (site: SiteFields, id: string) => Promise<Reply>;
+  onSaved: (reply: Reply) => void;
+}
+
+export interface SiteSave {
+  save: () => Promise<void>;
+  busy: boolean;
+  error: unknown;
+}
+
+export function useSiteSave<Reply>({
+  form,
+  hasOtherChanges = false,
+  send,
+  onSaved,
+}: SiteSaving<Reply>): SiteSave {
+  const [id] = useState(newId);
+  const [checking, setChecking] = useState(false);
+  const release = useLeaveGuard(form.hasChanges || hasOtherChanges);
+  const write = useWrite({
+    send: (site: SiteFields) => send(site, id),
+    causes: ['access.updated'],
+    inlineError: true,
+  });
+
+  async function save(): Promise<void> {
+    const site = form.validate();
+    if (!site) return;
+    setChecking(true);
+    const agreed = await form.confirmPlace(site);
+    setChecking(false);
+    if (!agreed) return;
+    write.mutate(site, {
+      onSuccess(reply) {
+        release();
+        onSaved(reply);
+      },
+    });
+  }
+
+  return { save, busy: checking || write.isPending, error: write.error };
+}
+
+export function useCreateInvite(): UseMutationResult<
+  CreatedInvite,
+  Error,
+  Role
+> {
+  const { location } = useWorkplace();
+  return useWrite({
+    send: (role: Role) =>
+      createInvite({ id: newId(), location_id: location.id, role }),
+    causes: ['team.updated'],
+    inlineError: true,
+  });
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageHeader, Screen } from '@/components/kit';
+import { SiteFoot, SiteInputs } from '@/components/site/SiteInputs';
+import { showToast } from '@/contexts/feedback';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useSiteForm } from '@/hooks/useSiteForm';
+import { useSiteSave } from '@/hooks/useTeamSetup';
+import type { ScreenProps } from '@/routes';
+import { changeLocation } from '@/services/team';
+
+export function LocationSettingsScreen({
+  navigation,
+}: ScreenProps<'LocationSettings'>): ReactElement {
+  const { t } = useTranslation();
+  const { location } = useWorkplace();
+  const form = useSiteForm(location);
+  const saving = useSiteSave({
+    form,
+    send: (site) => changeLocation(location.id, site),
+    onSaved() {
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen
+      form
+      header={<PageHeader title={t('setup.locationSettings')} />}
+      foot={
+        <SiteFoot {...saving} label={t('common.save')} errors={form.errors} />
+      }
+    >
+      <SiteInputs form={form} />
+    </Screen>
+  );
+}

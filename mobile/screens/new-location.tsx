@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageHeader, Screen } from '@/components/kit';
+import { SiteFoot, SiteInputs } from '@/components/site/SiteInputs';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useSiteForm } from '@/hooks/useSiteForm';
+import { useEnterLocation, useSiteSave } from '@/hooks/useTeamSetup';
+import { createLocation } from '@/services/team';
+
+export function NewLocationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const enter = useEnterLocation();
+  const { business_id, modules } = useWorkplace().location;
+  const form = useSiteForm();
+  const saving = useSiteSave({
+    form,
+    send: (site, id) => createLocation({ ...site, id, business_id, modules }),
+    onSaved: ({ id }) => enter(id),
+  });
+  return (
+    <Screen
+      form
+      header={<PageHeader title={t('setup.addLocation')} />}
+      foot={
+        <SiteFoot
+          {...saving}
+          label={t('setup.addLocationAction')}
+          errors={form.errors}
+        />
+      }
+    >
+      <SiteInputs form={form} />
+    </Screen>
+  );
+}

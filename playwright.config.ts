@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  globalSetup: './server/src/testing/global-setup.ts',
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: launchOptions(),
+  },
+});
