@@ -1,1 +1,3 @@
-export type HandbookRoutes = Record<never, never>;
+import type { PlanningRoutes } from './planning';
+
+export type HandbookRoutes = PlanningRoutes;

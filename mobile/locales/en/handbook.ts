@@ -1,3 +1,6 @@
 export const handbook = {
+  translate: 'Translate',
+  showOriginal: 'Show original',
+  machineMade: 'Machine translation',
   errors: {},
 };

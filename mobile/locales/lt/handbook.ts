@@ -1,3 +1,6 @@
 export const handbook = {
+  translate: 'Versti',
+  showOriginal: 'Rodyti originalą',
+  machineMade: 'Mašininis vertimas',
   errors: {},
 };

@@ -1,0 +1,13 @@
+import type { PlanningRoutes } from '@/routes/planning';
+import { ChecklistsScreen } from '@/screens/planning/checklists';
+import { TaskFormScreen } from '@/screens/planning/task-form';
+import type { ScreenTable } from './table';
+
+export const planningScreens: ScreenTable<PlanningRoutes> = {
+  TaskForm: { component: TaskFormScreen, path: 'task-form', role: 'manager' },
+  Checklists: {
+    component: ChecklistsScreen,
+    path: 'checklists',
+    role: 'manager',
+  },
+};

@@ -1,0 +1,3 @@
+export function ChecklistsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TaskFormScreen(): null {
+  return null;
+}
