@@ -81,7 +81,10 @@ const schedule = {
     .overwrite((days) => [...new Set(days)].sort())
     .nullable(),
   day_of_month: z.int().min(1).max(31).nullable(),
-  due_time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be HH:mm'),
+  due_time: z
+    .string()
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be HH:mm')
+    .meta({ examples: ['18:00'] }),
   active: z.boolean(),
 };
 

@@ -108,7 +108,7 @@ describe('the days of a schedule', () => {
 });
 
 describe('the tasks owed', () => {
-  const owed = (changed_at: string, made_through: string | null, now: string) =>
+  const owed = (changed_at: string, made_through: string, now: string) =>
     datesOf(
       occurrencesOwed(
         { ...daily('09:00'), changed_at, made_through },
@@ -119,8 +119,8 @@ describe('the tasks owed', () => {
 
   it("include a new template's task for today only if its time is ahead", () => {
     const [early, late] = ['2027-02-08T06:59Z', '2027-02-08T07:01Z'];
-    expect(owed(early, null, early)).toEqual(['2027-02-08']);
-    expect(owed(late, null, late)).toEqual([]);
+    expect(owed(early, '2027-02-07', early)).toEqual(['2027-02-08']);
+    expect(owed(late, '2027-02-07', late)).toEqual([]);
   });
 
   it('start at local midnight', () => {
@@ -141,7 +141,7 @@ describe('the tasks owed', () => {
     fc.assert(
       fc.property(schedules, zones, instants, gaps, (rule, zone, start, by) => {
         const made: string[] = [];
-        let made_through: string | null = null;
+        let made_through = addDays(localDateOf(start, zone), -1);
         let now = start;
         for (const gap of [0, ...by]) {
           now += gap;
@@ -150,7 +150,7 @@ describe('the tasks owed', () => {
           made_through = localDateOf(now, zone);
         }
         const from = addDays(localDateOf(start, zone), -1);
-        const all = occurrencesBetween(rule, zone, from, made_through!);
+        const all = occurrencesBetween(rule, zone, from, made_through);
         expect(made).toEqual(
           datesOf(all.filter(({ due_at }) => toMs(due_at) > start)),
         );

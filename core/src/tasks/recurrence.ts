@@ -60,14 +60,14 @@ export function occurrencesBetween(
  * but none that was due before the template was created, edited or resumed.
  */
 export function occurrencesOwed(
-  template: Schedule & { changed_at: string; made_through: string | null },
+  template: Schedule & { changed_at: string; made_through: string },
   zone: string,
   now: Instant,
 ): Occurrence[] {
   const today = localDateOf(now, zone);
   const oldest = addDays(today, -CATCH_UP_DAYS);
   const { made_through: made } = template;
-  const from = made !== null && made >= oldest ? addDays(made, 1) : oldest;
+  const from = made >= oldest ? addDays(made, 1) : oldest;
   return occurrencesBetween(template, zone, from, today).filter(
     ({ due_at }) => toMs(due_at) > toMs(template.changed_at),
   );

@@ -1,3 +1,11 @@
 import type { Feature } from '../../platform/feature';
+import { sweepUnusedUploads } from './sweep';
+import { uploadRoute } from './upload-route';
 
-export const mediaFeature: Feature = { routes: () => undefined };
+/** Files are served by the tasks feature, which knows who may see a proof. */
+export const mediaFeature: Feature = {
+  routes: uploadRoute,
+  jobs: [
+    { name: 'sweep unused uploads', every: 'hour', run: sweepUnusedUploads },
+  ],
+};

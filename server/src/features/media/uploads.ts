@@ -1,0 +1,125 @@
+import type { MediaKind } from '@shift-staff/core/media/limits';
+import type { MediaSize, UploadQuery } from '@shift-staff/core/media/schemas';
+import { toIso } from '@shift-staff/core/shared/time';
+import { and, eq } from 'drizzle-orm';
+import { createHash, randomUUID } from 'node:crypto';
+import { requireRole, type Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import { insertOnce } from '../../platform/database/query';
+import { media, type MediaRow } from '../../platform/database/tables/media';
+import type { Services } from '../../platform/feature';
+import type { FileStore } from '../../platform/files/file-store';
+import { found, Refusal } from '../../platform/refusal';
+import { preparePhoto, type Photo } from './photo';
+
+const fileKey = (key: string, size: MediaSize): string =>
+  size === 'thumb' ? `${key}.thumb` : key;
+
+export async function putPhoto(
+  files: FileStore,
+  key: string,
+  { full, thumb }: Photo,
+): Promise<void> {
+  await files.put(fileKey(key, 'full'), full);
+  await files.put(fileKey(key, 'thumb'), thumb);
+}
+
+export async function removeFiles(
+  files: FileStore,
+  key: string,
+): Promise<void> {
+  await files.remove(fileKey(key, 'full'));
+  await files.remove(fileKey(key, 'thumb'));
+}
+
+/** The files are on disk before the record exists, so a key never leads nowhere. */
+export async function storeUpload(
+  { db, files, clock }: Services,
+  actor: Actor,
+  { id, location, kind }: UploadQuery,
+  bytes: Buffer,
+): Promise<string> {
+  if (bytes.length === 0) throw new Refusal('file_empty');
+  const key = randomUUID();
+  if (kind === 'photo') await putPhoto(files, key, await preparePhoto(bytes));
+  else await files.put(key, bytes);
+
+  const upload = {
+    id,
+    key,
+    kind,
+    location_id: location,
+    uploaded_by: actor.user.id,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    state: 'unused' as const,
+    created_at: toIso(clock.now()),
+  };
+  try {
+    const { record, isNew } = await insertOnce(db, media, upload, [
+      'location_id',
+      'uploaded_by',
+      'kind',
+      'sha256',
+    ]);
+    if (!isNew) await removeFiles(files, key);
+    return record.key;
+  } catch (error) {
+    // After any other failure the record may have been committed, so its files stay.
+    if (error instanceof Refusal) await removeFiles(files, key);
+    throw error;
+  }
+}
+
+export async function findUpload(db: Db, key: string): Promise<MediaRow> {
+  return found(await db.select().from(media).where(eq(media.key, key)));
+}
+
+/** Until it is attached to something, a file is for its uploader alone. */
+export function requireUploader(actor: Actor, upload: MediaRow): void {
+  requireRole(actor, upload.location_id, 'staff');
+  if (upload.uploaded_by !== actor.user.id) throw new Refusal('forbidden');
+}
+
+/** The caller has checked who is asking. Only photos have a thumbnail. */
+export async function readUpload(
+  files: FileStore,
+  upload: MediaRow,
+  size: MediaSize = 'full',
+): Promise<Buffer> {
+  const bytes = await files.get(fileKey(upload.key, size));
+  if (!bytes) throw new Refusal('not_found');
+  return bytes;
+}
+
+export async function readOwnUpload(
+  { db, files }: Services,
+  actor: Actor,
+  key: string,
+  kind: MediaKind,
+): Promise<{ bytes: Buffer; location_id: string }> {
+  const upload = await findUpload(db, key);
+  requireUploader(actor, upload);
+  if (upload.kind !== kind) throw new Refusal('not_found');
+  const bytes = await readUpload(files, upload);
+  return { bytes, location_id: upload.location_id };
+}
+
+/** Keeps the photo for good. False unless it is this person's, for this location, and unused. */
+export async function attachPhoto(
+  tx: Db,
+  photo: Pick<MediaRow, 'key' | 'location_id' | 'uploaded_by'>,
+): Promise<boolean> {
+  const { rowCount } = await tx
+    .update(media)
+    .set({ state: 'attached' })
+    .where(
+      and(
+        eq(media.key, photo.key),
+        eq(media.location_id, photo.location_id),
+        eq(media.uploaded_by, photo.uploaded_by),
+        eq(media.kind, 'photo'),
+        eq(media.state, 'unused'),
+      ),
+    );
+  return rowCount === 1;
+}

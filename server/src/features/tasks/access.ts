@@ -1,0 +1,44 @@
+import { maySee, type Viewer } from '@shift-staff/core/tasks/visibility';
+import type { Role } from '@shift-staff/core/team/roles';
+import { and, arrayContains, eq } from 'drizzle-orm';
+import { requireRole, type Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import {
+  groups,
+  tasks,
+  type TaskRow,
+} from '../../platform/database/tables/tasks';
+import { found, Refusal } from '../../platform/refusal';
+
+export async function viewerAt(
+  db: Db,
+  actor: Actor,
+  locationId: string,
+  needed: Role = 'staff',
+): Promise<Viewer> {
+  const { role, user_id } = requireRole(actor, locationId, needed);
+  const own = await db
+    .select({ id: groups.id })
+    .from(groups)
+    .where(
+      and(
+        eq(groups.location_id, locationId),
+        arrayContains(groups.member_ids, [user_id]),
+      ),
+    );
+  return { user_id, role, group_ids: own.map(({ id }) => id) };
+}
+
+/** With `lock`, writers of one task take turns: that is what makes the first completion win. */
+export async function visibleTask(
+  db: Db,
+  actor: Actor,
+  id: string,
+  { role, lock }: { role?: Role; lock?: boolean } = {},
+): Promise<{ task: TaskRow; viewer: Viewer }> {
+  const query = db.select().from(tasks).where(eq(tasks.id, id));
+  const task = found(await (lock ? query.for('no key update') : query));
+  const viewer = await viewerAt(db, actor, task.location_id, role);
+  if (!maySee(viewer, task)) throw new Refusal('forbidden');
+  return { task, viewer };
+}
