@@ -1,5 +1,5 @@
 export { Avatar, Fact, FigureTile, Pill } from './Badges';
-export { Button, IconButton } from './Button';
+export { Button, IconButton, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chips, MultiChips, type Choice } from './Chips';
 export { FeedbackHost } from './FeedbackHost';

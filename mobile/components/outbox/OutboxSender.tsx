@@ -1,3 +1,6 @@
+import { useOutboxSending } from '@/hooks/useOutboxSending';
+
 export function OutboxSender(): null {
+  useOutboxSending();
   return null;
 }

@@ -1,0 +1,68 @@
+import type { Agenda, Task, TaskDetail } from '@shift-staff/core/tasks/schemas';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useMe } from '@/contexts/AccountContext';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { withUnsentWork, type ShownTask } from '@/services/outbox/overlay';
+import type { QueryTraits } from '@/services/queryCache';
+import { findCachedTask, TASK_KEYS } from '@/services/taskCache';
+import {
+  fetchAgenda,
+  fetchTask,
+  fetchTasks,
+  type ListFilter,
+} from '@/services/tasks';
+import { useOutboxContents } from './useOutbox';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const meta: QueryTraits = {
+  live: ['task.updated', 'comment.added', 'planning.updated', 'team.updated'],
+};
+
+/** The person's own unfinished work in full, which is what makes the day doable offline. */
+export function useAgenda(locationId: string): UseQueryResult<Agenda> {
+  return useQuery({
+    queryKey: [TASK_KEYS.agenda, locationId],
+    queryFn: () => fetchAgenda(locationId),
+    meta,
+  });
+}
+
+export function useTaskList(
+  filter: ListFilter,
+  food_safety?: 'true',
+): PagedQuery<Task> {
+  const location = useWorkplace().location.id;
+  return usePagedQuery({
+    queryKey: [TASK_KEYS.list, location, filter, food_safety ?? 'all'],
+    fetchPage: (cursor) =>
+      fetchTasks({ location, filter, food_safety, cursor }),
+    meta,
+  });
+}
+
+/** Starts from whichever list or agenda on the phone holds the task. */
+export function useTask(id: string): UseQueryResult<TaskDetail> {
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: [TASK_KEYS.detail, id],
+    queryFn: () => fetchTask(id),
+    initialData: () => findCachedTask(client, id)?.task,
+    initialDataUpdatedAt: () => findCachedTask(client, id)?.updatedAt,
+    meta,
+  });
+}
+
+/** Draws the person's unsent work over a task from the server. */
+export function useShowTask(): (task: Task) => ShownTask {
+  const { items } = useOutboxContents();
+  const { user } = useMe();
+  return useCallback(
+    (task) => withUnsentWork(task, items, user),
+    [items, user],
+  );
+}

@@ -1,0 +1,98 @@
+/** A kept photo. `id` names both the file and its upload. */
+export interface Proof {
+  id: string;
+  /** Set once the server has the file. */
+  key?: string;
+}
+
+interface OnAttempt {
+  task_id: string;
+  /** The task's attempt as it was on screen, so that a send-back refuses what predates it. */
+  attempt: number;
+}
+
+export type Action =
+  | (OnAttempt & { kind: 'tick'; step_id: string; step: string; done: boolean })
+  | { kind: 'comment'; task_id: string; body: string }
+  // A photo waits here, unsent, until its completion takes its place.
+  | (OnAttempt & { kind: 'photo'; photo: Proof })
+  | (OnAttempt & { kind: 'completion'; photo: Proof | null })
+  | {
+      kind: 'reading';
+      equipment_id: string;
+      value_c: number;
+      corrective_note: string | null;
+    }
+  | { kind: 'safety_check'; note: string | null };
+
+export type Kind = Action['kind'];
+
+export type NewEntry = Action & {
+  /** Also the id of the request, which makes a replay harmless. */
+  id: string;
+  location_id: string;
+  /** The name of the task, equipment or check. */
+  title: string;
+  /** When the person acted. */
+  at: string;
+};
+
+export interface Refusal {
+  code: string;
+  status: number;
+  details: Record<string, unknown>;
+}
+
+export type Entry = NewEntry & { order: number; refusal?: Refusal };
+
+/** `sent` lasts from the server's reply until the screens have refetched. */
+export type Status = 'draft' | 'pending' | 'held' | 'refused' | 'sent';
+
+export type Item<Of extends Kind = Kind> = Extract<Entry, { kind: Of }> & {
+  status: Status;
+};
+
+export function isUnsent({ status }: Item): boolean {
+  return status !== 'draft' && status !== 'sent';
+}
+
+export function proofOf(entry: NewEntry): Proof | null {
+  return 'photo' in entry ? entry.photo : null;
+}
+
+/** Entries of one lane never overtake each other. */
+export function laneOf(entry: Entry): string {
+  if (entry.kind === 'reading') return entry.equipment_id;
+  return entry.kind === 'safety_check' ? entry.location_id : entry.task_id;
+}
+
+/** Ticks and completions belong to one attempt at a task. */
+export function attemptOf(entry: Entry): string | null {
+  return entry.kind === 'tick' || entry.kind === 'completion'
+    ? `${entry.task_id}/${entry.attempt}`
+    : null;
+}
+
+/** Someone else settled the attempt, so no retry can succeed. */
+export function isOvertaken(refusal: Refusal | undefined): boolean {
+  return ['already_done', 'task_cancelled', 'sent_back'].includes(
+    refusal?.code ?? '',
+  );
+}
+
+/** A refused tick holds the later ticks of its step, and the completion. */
+export function withStatus(entries: readonly Entry[]): Item[] {
+  const stuck = new Set<string | null>();
+  return entries.map((entry): Item => {
+    if (entry.kind === 'photo') return { ...entry, status: 'draft' };
+    const attempt = attemptOf(entry);
+    const step = entry.kind === 'tick' ? `${attempt}/${entry.step_id}` : null;
+    if (!entry.refusal)
+      return {
+        ...entry,
+        status: stuck.has(step ?? attempt) ? 'held' : 'pending',
+      };
+    if (step) stuck.add(step).add(attempt);
+    return { ...entry, status: 'refused' };
+  });
+}
