@@ -8,7 +8,8 @@ const WORD_MAX_LENGTH = 40;
  * Stored chunks hold these stems, so a change here needs a migration that rebuilds them.
  */
 const ENDINGS: [RegExp, string][] = [
-  [/(?<=...)(?:uo|[yeio])?(?:ti|kite|kit)$|(?<=....)(?:yk|uok)$/, ''],
+  [/^ne(?=.{3,}kite$)/, ''],
+  [/(?<=...)(?:uo|[yeio])?(?:[kg]?ti|kite|kit)$|(?<=....)(?:yk|uok)$/, ''],
   [/(?<=..[^s])s$/, ''],
   [/(?<=...)(?:ing|ed)$|(?<=....)(?:ly|ation|ment)$/, ''],
   [/(?<=...)(?:uose|[oeyu]je|[oey]se|[oei]mi)$|(?<=....)[aoe]m$/, ''],

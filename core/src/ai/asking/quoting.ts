@@ -16,11 +16,11 @@ export interface Findings {
 }
 
 /** The share of a question that a passage must speak of to answer it, or to be listed as near. */
-const ANSWERS = 0.64;
+const ANSWERS = 0.69;
 const IS_NEAR = 0.3;
 const NEAR_MAX = 3;
 const SYNONYM_CREDIT = 0.85;
-const OTHER_LINE_CREDIT = 0.75;
+const OTHER_LINE_CREDIT = 0.4;
 
 interface Reading {
   passage: Passage;

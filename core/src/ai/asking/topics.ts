@@ -2,7 +2,7 @@ import { stemOf, wordsOf } from '../../handbook/terms';
 import { alternativesOf, FILLER, isGeneral } from './vocabulary';
 
 const TOPICS_MAX = 24;
-const GENERAL_WEIGHT = 0.3;
+const GENERAL_WEIGHT = 0.35;
 
 /** One thing that a question is about. */
 export interface Topic {

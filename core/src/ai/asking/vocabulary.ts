@@ -23,11 +23,13 @@ const GENERAL = new Set(
   make mean meant minimum maximum most never new next normal notice often old only other people person place
   possible prepare procedure process proper put quick ready require right rule run same say said see seem send set
   show small soon sort start stay step still stop stuff sure take taken thing think time today tomorrow try turn
-  type under until use usual way week well without work wrong cafe shop staff team shift customer guest man woman
+  type under until use usual way week well without work wrong finger arm item amount number information detail policy allow permit lot bit kept made came went brought gave told wait
+  decide happen suddenly properly safely myself yourself before hour minute month spot realise drop cafe shop staff team shift customer guest man woman
   atlikti atsitikti ateiti atvejis atėjo darbas dažnai dėti diena dirbti duoti elgtis galiu gauti gerai greitai
   ilgai imti jaustis jaučiuosi kartas kartą kavinė kreiptis laikas laikyti laikomas laikoma laikomi likti liko metu
   naudoti naudojame naujas padaryti padėti pamaina pamačiau pastebėjau pradėti prašo radau rasti rodo rytoj
-  sako savaitė šiandien teisingai tinkamai tvarka taisyklės vieta žmogus klientas svečias darbuotojas`).map(
+  pirštas žinoti leidžiama būtina privaloma dažnumas trunka užtrunka minutės valandos
+  iškart netyčia vyksta nutiko pasiimti paimti gaunu dedame laikome dedami stovi sako savaitė šiandien teisingai tinkamai tvarka taisyklės vieta žmogus klientas svečias darbuotojas`).map(
     stemOf,
   ),
 );
@@ -41,13 +43,14 @@ const SYNONYMS = `clean wash wipe scrub rinse mop sanitise sanitize disinfect
   fridge refrigerator chiller cooler chilled
   freezer frozen
   temperature degrees c cold warm hot temp
-  till register drawer cash money takings float
+  till register drawer
+  cash money takings float
   bin rubbish trash garbage waste
   throw discard dispose bin toss
   sick ill illness unwell sickness fever vomit vomiting flu diarrhoea diarrhea
   late delay delayed lateness
-  holiday vacation leave
-  break lunch rest
+  holiday vacation annual
+  break lunch
   wear uniform clothes clothing dress
   jewellery jewelry ring earring bracelet necklace
   shoes footwear trainers sneakers sandals
@@ -63,24 +66,43 @@ const SYNONYMS = `clean wash wipe scrub rinse mop sanitise sanitize disinfect
   burn burnt scald
   fire smoke flames blaze
   evacuate evacuation exit escape
-  broken break broke faulty damaged cracked smashed
+  broken broke faulty damaged cracked smashed
   spill spilt spillage leak
-  lost forgot forgotten forget missing left
-  property belongings item
+  lost forgot forgotten forget missing behind
+  property belongings bag wallet umbrella
   phone mobile cellphone smartphone
-  call phone ring contact notify inform report tell
+  call contact notify inform report tell
   record log write note
   close lock shut
   open unlock
-  night evening tonight
-  pay wage salary payday paid payslip
+  night evening tonight overnight closing
+  pay wage salary payday payslip earnings
   price cost charge
   tip gratuity
   discount reduction
   swap trade exchange switch
   change replace renew
   rota schedule roster timetable
-  expiry expire expired date
+  expiry expire expired outdated
+  colleague coworker workmate teammate
+  coffee espresso
+  drink beverage coffee tea
+  heat warm preheat
+  accept refuse reject
+  equipment appliance machine device
+  sick threw nausea
+  box carton crate package
+  cloth towel rag wipe
+  sign signature
+  approve approval permission authorise
+  repair fix mend technician engineer
+  defrost thaw
+  label sticker mark
+  chemical detergent bleach cleaner
+  parking car
+  id identification passport
+  alcohol beer wine
+  morning opening
   store keep storage kept
   toilet restroom bathroom loo wc
   wifi internet network
@@ -88,7 +110,6 @@ const SYNONYMS = `clean wash wipe scrub rinse mop sanitise sanitize disinfect
   power electricity outage blackout
   card terminal reader
   leftover unsold
-  reject refuse
   order buy reorder purchase
   food meal eat
   smoking vape cigarette
@@ -106,7 +127,7 @@ const SYNONYMS = `clean wash wipe scrub rinse mop sanitise sanitize disinfect
   vėluoti vėluoju vėluojate vėlavimas pavėluosiu
   atostogos atostogauti
   pertrauka pietūs pietauti
-  apranga drabužiai uniforma dėvėti vilkėti rengtis apsirengti avėti
+  apranga drabužiai uniforma dėvėti nešioti vilkėti rengtis apsirengti avėti
   papuošalai žiedas auskarai
   alergija alergenai alergiškas
   skundas skundžiasi nepatenkintas pretenzija
