@@ -157,11 +157,14 @@ function assigningWords(
   return assigns ? { start, end: found.end } : null;
 }
 
+const MENTIONS_MAX = 100;
+
 /** Nobody if the sentence names two assignees, or a name that two people share. */
 export function takeAssignee(sentence: Sentence, aliases: Alias[]): Assignee {
   const mentions = aliases.flatMap((alias) =>
     sentence.find(phrase(alias.source)).map((found) => ({ ...alias, found })),
   );
+  if (mentions.length > MENTIONS_MAX) return NOBODY;
   const rank = ({ found, closeness }: (typeof mentions)[number]): number =>
     found.text.length * 10 + closeness;
   const closest = mentions.filter(

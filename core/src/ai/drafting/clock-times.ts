@@ -50,7 +50,7 @@ export function takeDayParts(sentence: Sentence): DayPart[] {
 }
 
 const NAMED_TIME = phrase(
-  `(?:${BY} )?(?:(?:12 )?(?<noon>noon|midday|vidurdien(?:io|i))|midnight|vidurnak(?:cio|ti))`,
+  `(?:${BY} )?(?:(?:12 )?(?<noon>noon|midday|(?<=(?:by|before) )lunch(?:time)?|vidurdien(?:io|i))|midnight|vidurnak(?:cio|ti))`,
 );
 
 const HOUR_WORD = String.raw`val\.?|valand(?:a|os|ai|u)|h`;

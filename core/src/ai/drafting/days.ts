@@ -13,7 +13,7 @@ const WEEKDAYS = [
   ['friday', 'penkta'],
   ['saturday', 'sesta'],
   ['sunday', 'sekma'],
-].map(([en, lt]) => `${en}|${lt}dien(?:is|io|iui|i)`);
+].map(([en = '', lt]) => `${en}|${en.slice(0, 3)}(?:s|rs?)?|${lt}dien(?:is|io|iui|i)`);
 
 const MONTHS = `jan(?:uary)?|sausio feb(?:ruary)?|vasario mar(?:ch)?|kovo \
 apr(?:il)?|balandzio may|geguzes june?|birzelio july?|liepos aug(?:ust)?|rugpjucio \
@@ -114,7 +114,11 @@ const GENITIVE = /(?:dienio|rytojaus|dienos)$/;
 const TIME_OF_DAY = /^ (?:ryt|vakar|piet|popiet|pabaig|\d)/;
 
 function isDeadline(sentence: Sentence, found: Found): boolean {
-  if (found.parts.by) return true;
+  // "Sat" and "sun" are ordinary words too.
+  const { by, next, weekday = '' } = found.parts;
+  if (/^\w{3,5}$/.test(weekday))
+    return Boolean(by ?? next) || TIME_OF_DAY.test(sentence.after(found));
+  if (by) return true;
   if (DESCRIBES_SOMETHING.test(sentence.before(found))) return false;
   return !GENITIVE.test(found.text) || TIME_OF_DAY.test(sentence.after(found));
 }

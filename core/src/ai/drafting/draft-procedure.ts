@@ -13,7 +13,7 @@ const WRAPPED_LINE_LENGTH = 55;
 const SPOKEN_TITLE_MAX_WORDS = 8;
 
 const NEXT_STEP =
-  /(?:^|[ ,]+)(?:and |ir |o )?(?:first of all|(?<!the |in )first(?! aid| in| out)|then|after that|afterwards|(?<!the )next(?! to| day| morning)|finally|lastly|step (?:\d+|one|two|three|four|five|six|seven|eight|nine|ten)|pirmiausia|visų pirma|tada|tuomet|po to|paskui|galiausiai)[ ,:]+/iu;
+  /(?:^|[ ,]{1,3})(?:and |ir |o )?(?:first of all|(?<!the |in )first(?! aid| in| out)|then|after that|afterwards|(?<!the )next(?! to| day| morning)|finally|lastly|step (?:\d+|one|two|three|four|five|six|seven|eight|nine|ten)|pirmiausia|visų pirma|tada|tuomet|po to|paskui|galiausiai)[ ,:]+/iu;
 
 function cleanLines(text: string): string {
   return text

@@ -43,6 +43,7 @@ export class Sentence {
     this.original = text
       .normalize()
       .replace(/\s*[\n|]\s*/g, ', ')
+      .replace(/(?<!\S)@(\p{L}+)/gu, ', $1,')
       .replace(/\s+/g, ' ');
     this.folded = foldInPlace(this.original);
   }

@@ -72,11 +72,13 @@ export async function draftTaskByModel(
     signal,
   );
   if (fields.title !== null) assertDrawnFrom(text, fields.title);
+  // The model tells the time in 24 hours, where a person's "10:30" may be the evening.
+  const deadline = (fields.deadline ?? '').replace(/\b1[01]:\d\d$/, '$& am');
   const named = choices.filter(([name]) => name === fields.assignee);
   return {
     title: fields.title,
     priority: fields.priority,
-    due_at: takeDeadline(new Sentence(fields.deadline ?? ''), context),
+    due_at: takeDeadline(new Sentence(deadline), context),
     ...(agreed(named.map(([, assignee]) => assignee)) ?? NOBODY),
   };
 }
