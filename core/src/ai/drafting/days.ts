@@ -13,7 +13,10 @@ const WEEKDAYS = [
   ['friday', 'penkta'],
   ['saturday', 'sesta'],
   ['sunday', 'sekma'],
-].map(([en = '', lt]) => `${en}|${en.slice(0, 3)}(?:s|rs?)?|${lt}dien(?:is|io|iui|i)`);
+].map(
+  ([en = '', lt]) =>
+    `${en}|${en.slice(0, 3)}(?:s|rs?)?|${lt}dien(?:is|io|iui|i)`,
+);
 
 const MONTHS = `jan(?:uary)?|sausio feb(?:ruary)?|vasario mar(?:ch)?|kovo \
 apr(?:il)?|balandzio may|geguzes june?|birzelio july?|liepos aug(?:ust)?|rugpjucio \

@@ -1,5 +1,11 @@
 import { PRIORITIES, type Priority } from '../../tasks/choices';
-import { agreed, CLAUSE_END, CLAUSE_START, phrase, type Sentence } from './sentence';
+import {
+  agreed,
+  CLAUSE_END,
+  CLAUSE_START,
+  phrase,
+  type Sentence,
+} from './sentence';
 
 const LEAD_IN = `(?:(?:it'?s|it is|this is|that's|make it|mark it|mark as|set|with|as|tai|cia|su) )?(?:an? )?`;
 const VERY = '(?:(?:very|really|super|quite|that|too|so|labai|itin) )?';
@@ -26,7 +32,10 @@ const PHRASES: [Priority, string][] = [
     'low',
     String.raw`(?:nera |nelabai |ne ?)${VERY}(?:skub|svarb)(?:u|i|us|iai)|nedega|skubeti nereikia|(?:kai|jei) (?:bus|tures\w*|ras\w+) laiko`,
   ],
-  ...PRIORITIES.map((word): [Priority, string] => [word, `(?<=${CLAUSE_START})${word}(?=${CLAUSE_END})`]),
+  ...PRIORITIES.map((word): [Priority, string] => [
+    word,
+    `(?<=${CLAUSE_START})${word}(?=${CLAUSE_END})`,
+  ]),
   ['normal', level('normal|medium|regular|standard', 'normal|vidutin|iprast')],
   ['high', level('high|highest|top|urgent', 'aukst|auksc|didel|didz|skub')],
   [

@@ -1,5 +1,16 @@
 import { AI_REPLY_WITHIN_MS } from '@shift-staff/core/ai/limits';
-import type { AskReply, ProcedureDraft, ProcedureMaterial, Question, TaskDraft, TaskSentence, Transcript, Transcription, Translation, TranslationRequest } from '@shift-staff/core/ai/schemas';
+import type {
+  AskReply,
+  ProcedureDraft,
+  ProcedureMaterial,
+  Question,
+  TaskDraft,
+  TaskSentence,
+  Transcript,
+  Transcription,
+  Translation,
+  TranslationRequest,
+} from '@shift-staff/core/ai/schemas';
 import { PROCEDURE_BODY_MAX_LENGTH } from '@shift-staff/core/handbook/limits';
 import { SECOND_MS } from '@shift-staff/core/shared/time';
 import { type Actor, requireRole } from '../../platform/access';
@@ -24,48 +35,88 @@ export class Assistant {
   private readonly drafter: Drafter;
   private readonly answerer: Answerer;
 
-  constructor(private readonly services: Services, private readonly engines: Engines) {
+  constructor(
+    private readonly services: Services,
+    private readonly engines: Engines,
+  ) {
     const { chat, embeddings } = engines;
     this.embedder = embeddings && new Embedder(embeddings, services);
     this.drafter = chat ? modelDrafter(chat) : ruleDrafter;
-    this.answerer = chat ? modelAnswerer(services.db, chat, this.embedder) : quotingAnswerer(services.db);
+    this.answerer = chat
+      ? modelAnswerer(services.db, chat, this.embedder)
+      : quotingAnswerer(services.db);
   }
 
-  async transcribe(actor: Actor, { location_id, key, language, purpose }: Transcription): Promise<Transcript> {
+  async transcribe(
+    actor: Actor,
+    { location_id, key, language, purpose }: Transcription,
+  ): Promise<Transcript> {
     requireRole(actor, location_id, 'manager');
     const { recogniser } = this.engines;
-    if (!recogniser?.languages.includes(language)) throw new Refusal('speech_off');
+    if (!recogniser?.languages.includes(language))
+      throw new Refusal('speech_off');
     const { db } = this.services;
     const { bytes } = await readOwnUpload(this.services, actor, key, 'voice');
-    const priming = { language, purpose, ...(await rosterOf(db, actor, location_id)), titles: await recentTitles(db, location_id) };
+    const priming = {
+      language,
+      purpose,
+      ...(await rosterOf(db, actor, location_id)),
+      titles: await recentTitles(db, location_id),
+    };
     return this.attempt('draft_failed', async (signal) => ({
-      text: await inTurn(signal, () => transcribe(recogniser, bytes, priming, signal)),
+      text: await inTurn(signal, () =>
+        transcribe(recogniser, bytes, priming, signal),
+      ),
     }));
   }
 
-  async draftTask(actor: Actor, { location_id, text }: TaskSentence): Promise<TaskDraft> {
+  async draftTask(
+    actor: Actor,
+    { location_id, text }: TaskSentence,
+  ): Promise<TaskDraft> {
     const { timezone } = requireRole(actor, location_id, 'manager').location;
     const { db, clock } = this.services;
-    const context = { ...(await rosterOf(db, actor, location_id)), timezone, now: clock.now() };
-    return this.attempt('draft_failed', (signal) => this.drafter.task(text, context, signal));
+    const context = {
+      ...(await rosterOf(db, actor, location_id)),
+      timezone,
+      now: clock.now(),
+    };
+    return this.attempt('draft_failed', (signal) =>
+      this.drafter.task(text, context, signal),
+    );
   }
 
-  async draftProcedure(actor: Actor, { location_id, key, text = '' }: ProcedureMaterial): Promise<ProcedureDraft> {
+  async draftProcedure(
+    actor: Actor,
+    { location_id, key, text = '' }: ProcedureMaterial,
+  ): Promise<ProcedureDraft> {
     requireRole(actor, location_id, 'manager');
-    const file = key && (await readOwnUpload(this.services, actor, key, 'document'));
+    const file =
+      key && (await readOwnUpload(this.services, actor, key, 'document'));
     const draft = await this.attempt('draft_failed', async (signal) =>
-      this.drafter.procedure(file ? await inTurn(signal, () => documentText(file.bytes, signal)) : text, signal),
+      this.drafter.procedure(
+        file
+          ? await inTurn(signal, () => documentText(file.bytes, signal))
+          : text,
+        signal,
+      ),
     );
-    if (draft.body_markdown.length > PROCEDURE_BODY_MAX_LENGTH) throw new Refusal('document_too_long');
+    if (draft.body_markdown.length > PROCEDURE_BODY_MAX_LENGTH)
+      throw new Refusal('document_too_long');
     return draft;
   }
 
   async ask(actor: Actor, question: Question): Promise<AskReply> {
     requireRole(actor, question.location_id, 'staff');
-    return this.attempt('ai_unavailable', (signal) => this.answerer(question, signal));
+    return this.attempt('ai_unavailable', (signal) =>
+      this.answerer(question, signal),
+    );
   }
 
-  async translate(actor: Actor, request: TranslationRequest): Promise<Translation> {
+  async translate(
+    actor: Actor,
+    request: TranslationRequest,
+  ): Promise<Translation> {
     requireRole(actor, request.location_id, 'staff');
     const { chat } = this.engines;
     if (!chat) throw new Refusal('translation_off');
@@ -75,7 +126,10 @@ export class Assistant {
   }
 
   /** Whatever goes wrong in an engine, the user gets one message and the log gets the cause. */
-  private async attempt<Result>(failure: 'draft_failed' | 'ai_unavailable', work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  private async attempt<Result>(
+    failure: 'draft_failed' | 'ai_unavailable',
+    work: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
     try {
       return await work(AbortSignal.timeout(WORK_LIMIT_MS));
     } catch (err) {

@@ -7,7 +7,10 @@ const MAX_WAITING = 10;
 const queue = new WorkQueue(AT_ONCE);
 
 /** Each recording or document takes a core and much memory, so they take turns. */
-export function inTurn<Result>(signal: AbortSignal, work: () => Promise<Result>): Promise<Result> {
+export function inTurn<Result>(
+  signal: AbortSignal,
+  work: () => Promise<Result>,
+): Promise<Result> {
   if (queue.backlog >= MAX_WAITING) throw new Refusal('draft_failed');
   return queue.run(() => {
     signal.throwIfAborted();

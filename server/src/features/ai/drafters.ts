@@ -1,5 +1,8 @@
 import { draftProcedureByRules } from '@shift-staff/core/ai/drafting/draft-procedure';
-import { type DraftContext, draftTaskByRules } from '@shift-staff/core/ai/drafting/draft-task';
+import {
+  type DraftContext,
+  draftTaskByRules,
+} from '@shift-staff/core/ai/drafting/draft-task';
 import type { ProcedureDraft, TaskDraft } from '@shift-staff/core/ai/schemas';
 import { draftProcedureByModel, draftTaskByModel } from './model/drafts';
 import type { ModelServer } from './model/servers';
@@ -8,7 +11,11 @@ import type { ModelServer } from './model/servers';
 const MODEL_TEXT_MAX_LENGTH = 3000;
 
 export interface Drafter {
-  task(text: string, context: DraftContext, signal: AbortSignal): Promise<TaskDraft>;
+  task(
+    text: string,
+    context: DraftContext,
+    signal: AbortSignal,
+  ): Promise<TaskDraft>;
   procedure(text: string, signal: AbortSignal): Promise<ProcedureDraft>;
 }
 
@@ -19,8 +26,11 @@ export const ruleDrafter: Drafter = {
 
 export function modelDrafter(chat: ModelServer): Drafter {
   return {
-    task: (text, context, signal) => draftTaskByModel(chat, text, context, signal),
+    task: (text, context, signal) =>
+      draftTaskByModel(chat, text, context, signal),
     procedure: (text, signal) =>
-      text.length <= MODEL_TEXT_MAX_LENGTH ? draftProcedureByModel(chat, text, signal) : ruleDrafter.procedure(text, signal),
+      text.length <= MODEL_TEXT_MAX_LENGTH
+        ? draftProcedureByModel(chat, text, signal)
+        : ruleDrafter.procedure(text, signal),
   };
 }

@@ -17,7 +17,10 @@ export class Embedder {
   private stopped = false;
   /** Of the latest vector. Chunks of another length were made by an earlier model. */
   private dimensions: number | null = null;
-  private readonly timer = setInterval(() => this.catchUp(), CHECK_EVERY_MS).unref();
+  private readonly timer = setInterval(
+    () => this.catchUp(),
+    CHECK_EVERY_MS,
+  ).unref();
 
   constructor(
     private readonly server: ModelServer,
@@ -37,7 +40,9 @@ export class Embedder {
   catchUp(): void {
     if (this.stopped) return;
     this.running ??= this.embedMissing()
-      .catch((err: unknown) => this.services.log.warn({ err }, 'Embedding the handbook failed'))
+      .catch((err: unknown) =>
+        this.services.log.warn({ err }, 'Embedding the handbook failed'),
+      )
       .finally(() => (this.running = undefined));
   }
 
@@ -59,14 +64,20 @@ export class Embedder {
         const call = (this.current = new AbortController());
         const timeout = setTimeout(() => call.abort(), CHUNK_TIMEOUT_MS);
         try {
-          await saveEmbedding(db, id, this.model, await this.embed(`${title}\n${text}`, call.signal));
+          await saveEmbedding(
+            db,
+            id,
+            this.model,
+            await this.embed(`${title}\n${text}`, call.signal),
+          );
         } catch (error) {
           if (++failures === FAILURES_PER_ROUND) throw error;
         } finally {
           clearTimeout(timeout);
         }
       }
-      if (chunks.length === 0 || (dimensions && dimensions !== this.dimensions)) return;
+      if (chunks.length === 0 || (dimensions && dimensions !== this.dimensions))
+        return;
     }
   }
 }

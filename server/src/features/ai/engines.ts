@@ -14,15 +14,26 @@ export interface Engines {
 }
 
 export function enginesFrom(settings: Settings): Engines {
-  const serverAt = (url?: string, model = 'default'): ModelServer | undefined =>
-    url ? new ModelServer({ url, model, apiKey: settings.AI_API_KEY }) : undefined;
+  const serverAt = (
+    url?: string,
+    model = 'default',
+  ): ModelServer | undefined =>
+    url
+      ? new ModelServer({ url, model, apiKey: settings.AI_API_KEY })
+      : undefined;
   const chat = serverAt(settings.AI_CHAT_URL, settings.AI_CHAT_MODEL);
   const speech = serverAt(settings.AI_SPEECH_URL, settings.AI_SPEECH_MODEL);
   const local = hasPocketsphinx() ? pocketsphinx : undefined;
   return {
     chat,
-    embeddings: chat && serverAt(settings.AI_EMBEDDINGS_URL, settings.AI_EMBEDDINGS_MODEL),
-    recogniser: isInstalled('ffmpeg') ? (speech ? whisper(speech) : local) : undefined,
+    embeddings:
+      chat &&
+      serverAt(settings.AI_EMBEDDINGS_URL, settings.AI_EMBEDDINGS_MODEL),
+    recogniser: isInstalled('ffmpeg')
+      ? speech
+        ? whisper(speech)
+        : local
+      : undefined,
   };
 }
 
@@ -37,11 +48,18 @@ export function capabilitiesOf({ chat, recogniser }: Engines): AiCapabilities {
 export function whatIsOff(settings: Settings): string[] {
   const { chat, embeddings, recogniser } = enginesFrom(settings);
   const notes = [
-    !recogniser && 'Voice notes are off: run `npm run setup:voice`, which installs ffmpeg and pocketsphinx.',
-    !settings.AI_SPEECH_URL && 'Lithuanian speech is off: set AI_SPEECH_URL to a whisper.cpp server.',
-    !chat && 'Translation is off, and drafts and Ask work by rules: set AI_CHAT_URL to a llama.cpp server.',
-    chat && !embeddings && 'Ask finds procedures by their words only: set AI_EMBEDDINGS_URL to search by meaning too.',
-    !chat && settings.AI_EMBEDDINGS_URL && 'AI_EMBEDDINGS_URL is unused until AI_CHAT_URL is set.',
+    !recogniser &&
+      'Voice notes are off: run `npm run setup:voice`, which installs ffmpeg and pocketsphinx.',
+    !settings.AI_SPEECH_URL &&
+      'Lithuanian speech is off: set AI_SPEECH_URL to a whisper.cpp server.',
+    !chat &&
+      'Translation is off, and drafts and Ask work by rules: set AI_CHAT_URL to a llama.cpp server.',
+    chat &&
+      !embeddings &&
+      'Ask finds procedures by their words only: set AI_EMBEDDINGS_URL to search by meaning too.',
+    !chat &&
+      settings.AI_EMBEDDINGS_URL &&
+      'AI_EMBEDDINGS_URL is unused until AI_CHAT_URL is set.',
   ];
   return notes.filter((note): note is string => Boolean(note));
 }

@@ -8,15 +8,35 @@ import { listMembers } from '../team/members';
 const RECENT_TASKS = 500;
 
 /** Whom a task can be given to here. */
-export async function rosterOf(db: Db, actor: Actor, locationId: string): Promise<Roster> {
+export async function rosterOf(
+  db: Db,
+  actor: Actor,
+  locationId: string,
+): Promise<Roster> {
   const members = await listMembers(db, actor, locationId);
   return {
-    people: members.filter(({ active }) => active).map(({ user_id, display_name }) => ({ id: user_id, name: display_name })),
-    groups: await db.select({ id: groups.id, name: groups.name }).from(groups).where(eq(groups.location_id, locationId)),
+    people: members
+      .filter(({ active }) => active)
+      .map(({ user_id, display_name }) => ({
+        id: user_id,
+        name: display_name,
+      })),
+    groups: await db
+      .select({ id: groups.id, name: groups.name })
+      .from(groups)
+      .where(eq(groups.location_id, locationId)),
   };
 }
 
-export async function recentTitles(db: Db, locationId: string): Promise<string[]> {
-  const recent = await db.select({ title: tasks.title }).from(tasks).where(eq(tasks.location_id, locationId)).orderBy(desc(tasks.due_at)).limit(RECENT_TASKS);
+export async function recentTitles(
+  db: Db,
+  locationId: string,
+): Promise<string[]> {
+  const recent = await db
+    .select({ title: tasks.title })
+    .from(tasks)
+    .where(eq(tasks.location_id, locationId))
+    .orderBy(desc(tasks.due_at))
+    .limit(RECENT_TASKS);
   return [...new Set(recent.map(({ title }) => title))];
 }

@@ -1,4 +1,16 @@
-import { aiCapabilities, askReply, procedureDraft, procedureMaterial, question, taskDraft, taskSentence, transcript, transcription, translation, translationRequest } from '@shift-staff/core/ai/schemas';
+import {
+  aiCapabilities,
+  askReply,
+  procedureDraft,
+  procedureMaterial,
+  question,
+  taskDraft,
+  taskSentence,
+  transcript,
+  transcription,
+  translation,
+  translationRequest,
+} from '@shift-staff/core/ai/schemas';
 import { locationQuery } from '@shift-staff/core/shared/schemas';
 import { requireRole } from '../../platform/access';
 import type { Services } from '../../platform/feature';
@@ -16,27 +28,89 @@ export function aiRoutes(api: Api, services: Services): void {
   api.addHook('onListen', async () => assistant.embedder?.catchUp());
   api.addHook('onClose', async () => assistant.embedder?.stop());
 
-  api.get('/ai/capabilities', { schema: {
-    summary: 'Which of speech, translation and a language model this server has', 'x-access': 'staff', querystring: locationQuery, response: { 200: aiCapabilities } } },
-    async ({ actor, query }) => { requireRole(actor, query.location, 'staff'); return capabilitiesOf(engines); });
+  api.get(
+    '/ai/capabilities',
+    {
+      schema: {
+        summary:
+          'Which of speech, translation and a language model this server has',
+        'x-access': 'staff',
+        querystring: locationQuery,
+        response: { 200: aiCapabilities },
+      },
+    },
+    async ({ actor, query }) => {
+      requireRole(actor, query.location, 'staff');
+      return capabilitiesOf(engines);
+    },
+  );
 
-  api.post('/ai/transcribe', { schema: {
-    summary: 'The words of a voice recording that the caller uploaded', ...FOR_MANAGERS, body: transcription, response: { 200: transcript } } },
-    ({ actor, body }) => assistant.transcribe(actor, body));
+  api.post(
+    '/ai/transcribe',
+    {
+      schema: {
+        summary: 'The words of a voice recording that the caller uploaded',
+        ...FOR_MANAGERS,
+        body: transcription,
+        response: { 200: transcript },
+      },
+    },
+    ({ actor, body }) => assistant.transcribe(actor, body),
+  );
 
-  api.post('/ai/draft-task', { schema: {
-    summary: "Suggest a task's fields from a sentence; nothing is stored", ...FOR_MANAGERS, body: taskSentence, response: { 200: taskDraft } } },
-    ({ actor, body }) => assistant.draftTask(actor, body));
+  api.post(
+    '/ai/draft-task',
+    {
+      schema: {
+        summary: "Suggest a task's fields from a sentence; nothing is stored",
+        ...FOR_MANAGERS,
+        body: taskSentence,
+        response: { 200: taskDraft },
+      },
+    },
+    ({ actor, body }) => assistant.draftTask(actor, body),
+  );
 
-  api.post('/ai/draft-procedure', { bodyLimit: PROCEDURE_BODY_LIMIT, schema: {
-    summary: 'Suggest a procedure from text or an uploaded document; nothing is stored', ...FOR_MANAGERS, body: procedureMaterial, response: { 200: procedureDraft } } },
-    ({ actor, body }) => assistant.draftProcedure(actor, body));
+  api.post(
+    '/ai/draft-procedure',
+    {
+      bodyLimit: PROCEDURE_BODY_LIMIT,
+      schema: {
+        summary:
+          'Suggest a procedure from text or an uploaded document; nothing is stored',
+        ...FOR_MANAGERS,
+        body: procedureMaterial,
+        response: { 200: procedureDraft },
+      },
+    },
+    ({ actor, body }) => assistant.draftProcedure(actor, body),
+  );
 
-  api.post('/ai/ask', { schema: {
-    summary: "Answer from the location's published procedures, or not at all", ...FOR_STAFF, body: question, response: { 200: askReply } } },
-    ({ actor, body }) => assistant.ask(actor, body));
+  api.post(
+    '/ai/ask',
+    {
+      schema: {
+        summary:
+          "Answer from the location's published procedures, or not at all",
+        ...FOR_STAFF,
+        body: question,
+        response: { 200: askReply },
+      },
+    },
+    ({ actor, body }) => assistant.ask(actor, body),
+  );
 
-  api.post('/ai/translate', { bodyLimit: PROCEDURE_BODY_LIMIT, schema: {
-    summary: 'Translate texts, keeping their lines and list markers', ...FOR_STAFF, body: translationRequest, response: { 200: translation } } },
-    ({ actor, body }) => assistant.translate(actor, body));
+  api.post(
+    '/ai/translate',
+    {
+      bodyLimit: PROCEDURE_BODY_LIMIT,
+      schema: {
+        summary: 'Translate texts, keeping their lines and list markers',
+        ...FOR_STAFF,
+        body: translationRequest,
+        response: { 200: translation },
+      },
+    },
+    ({ actor, body }) => assistant.translate(actor, body),
+  );
 }

@@ -14,7 +14,9 @@ const LINE = /^([ \t]*(?:(?:#{1,6}|\d{1,3}[.)]|[-*•])[ \t]+)?)(.*)$/gm;
 /** Rewrites the words of each line, piece by piece, and leaves the layout as it is. */
 function rewrite(text: string, change: (piece: string) => string): string {
   return text.replace(LINE, (_, marker: string, words: string) => {
-    const pieces = wrapped(words, BATCH_MAX_LENGTH).map((piece) => (/\p{L}/u.test(piece) ? change(piece) : piece));
+    const pieces = wrapped(words, BATCH_MAX_LENGTH).map((piece) =>
+      /\p{L}/u.test(piece) ? change(piece) : piece,
+    );
     return marker + pieces.join(' ');
   });
 }
@@ -34,23 +36,44 @@ function inBatches(pieces: string[]): string[][] {
 }
 
 /** Each batch is cached as it arrives, so a long text that ran out of time resumes on the next try. */
-export async function translate(db: Db, chat: ModelServer, { location_id, target, texts }: TranslationRequest, signal: AbortSignal): Promise<string[]> {
+export async function translate(
+  db: Db,
+  chat: ModelServer,
+  { location_id, target, texts }: TranslationRequest,
+  signal: AbortSignal,
+): Promise<string[]> {
   const hashOf = (piece: string): string =>
-    createHash('sha256').update(JSON.stringify([chat.model, target, piece])).digest('base64url');
+    createHash('sha256')
+      .update(JSON.stringify([chat.model, target, piece]))
+      .digest('base64url');
   const pieces = new Set<string>();
-  for (const text of texts) rewrite(text, (piece) => (pieces.add(piece), piece));
+  for (const text of texts)
+    rewrite(text, (piece) => (pieces.add(piece), piece));
 
   const cached = await db
     .select()
     .from(translations)
-    .where(and(eq(translations.location_id, location_id), sql`${translations.source_hash} = any(${sql.param([...pieces].map(hashOf))})`));
+    .where(
+      and(
+        eq(translations.location_id, location_id),
+        sql`${translations.source_hash} = any(${sql.param([...pieces].map(hashOf))})`,
+      ),
+    );
   const known = new Map(cached.map((row) => [row.source_hash, row.text]));
 
-  for (const batch of inBatches([...pieces].filter((piece) => !known.has(hashOf(piece))))) {
+  for (const batch of inBatches(
+    [...pieces].filter((piece) => !known.has(hashOf(piece))),
+  )) {
     const lines = await translateByModel(chat, batch, target, signal);
-    const rows = lines.map((text, at) => ({ location_id, source_hash: hashOf(batch[at] ?? ''), text }));
+    const rows = lines.map((text, at) => ({
+      location_id,
+      source_hash: hashOf(batch[at] ?? ''),
+      text,
+    }));
     await db.insert(translations).values(rows).onConflictDoNothing();
     for (const row of rows) known.set(row.source_hash, row.text);
   }
-  return texts.map((text) => rewrite(text, (piece) => known.get(hashOf(piece)) ?? piece));
+  return texts.map((text) =>
+    rewrite(text, (piece) => known.get(hashOf(piece)) ?? piece),
+  );
 }

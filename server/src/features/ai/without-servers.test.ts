@@ -15,7 +15,8 @@ afterAll(() => server.stop());
 const cafe = await newCafe(server);
 const manager = aiOf(cafe.manager, cafe.location.id);
 const staff = aiOf(cafe.staff, cafe.location.id);
-for (const { title, body_markdown } of SAMPLE_PROCEDURES) await manager.publish(title, body_markdown);
+for (const { title, body_markdown } of SAMPLE_PROCEDURES)
+  await manager.publish(title, body_markdown);
 
 const FRYER = 'Clean the fryer by 6 pm, high priority, Tom';
 const FRYER_DRAFT = {
@@ -29,11 +30,18 @@ const FRYER_DRAFT = {
 describe('drafts', () => {
   test('a sentence fills the fields, and nothing is stored', async () => {
     expect((await manager.draftTask(FRYER)).body).toEqual(FRYER_DRAFT);
-    expect((await manager.draftProcedure('Bins. Tie the bag, then take it out.')).body).toEqual({
+    expect(
+      (await manager.draftProcedure('Bins. Tie the bag, then take it out.'))
+        .body,
+    ).toEqual({
       title: 'Bins',
       body_markdown: '1. Tie the bag\n2. Take it out.',
     });
-    expect(await server.sql("select title from tasks union select title from procedures where title = 'Bins'")).toEqual([]);
+    expect(
+      await server.sql(
+        "select title from tasks union select title from procedures where title = 'Bins'",
+      ),
+    ).toEqual([]);
   });
 
   test("only this location's groups and active members are matched", async () => {
@@ -41,40 +49,78 @@ describe('drafts', () => {
     await cafe.hire('Mantas', 'staff', station.id);
     const { membership } = await cafe.hire('Rokas');
     await cafe.owner.patch(`/memberships/${membership.id}`, { active: false });
-    const bar = await cafe.manager.post('/groups', { location_id: cafe.location.id, name: 'Bar', member_ids: [cafe.staff.id] });
+    const bar = await cafe.manager.post('/groups', {
+      location_id: cafe.location.id,
+      name: 'Bar',
+      member_ids: [cafe.staff.id],
+    });
 
-    const assignee = async (name: string) => (await manager.draftTask(`Mop, ${name}`)).body.assignee_id;
-    expect(await Promise.all(['Mantas', 'Rokas', 'bar team', 'Gretai'].map(assignee))).toEqual([null, null, bar.id, cafe.manager.id]);
+    const assignee = async (name: string) =>
+      (await manager.draftTask(`Mop, ${name}`)).body.assignee_id;
+    expect(
+      await Promise.all(
+        ['Mantas', 'Rokas', 'bar team', 'Gretai'].map(assignee),
+      ),
+    ).toEqual([null, null, bar.id, cafe.manager.id]);
   });
 
   test('input past the limits is refused', async () => {
-    expect(outcome(await manager.draftTask('a'.repeat(TASK_SENTENCE_MAX_LENGTH + 1)))).toBe('400 malformed');
-    expect(outcome(await manager.post('draft-procedure', {}))).toBe('400 malformed');
+    expect(
+      outcome(
+        await manager.draftTask('a'.repeat(TASK_SENTENCE_MAX_LENGTH + 1)),
+      ),
+    ).toBe('400 malformed');
+    expect(outcome(await manager.post('draft-procedure', {}))).toBe(
+      '400 malformed',
+    );
     expect(outcome(await staff.ask('a'.repeat(501)))).toBe('400 malformed');
     expect(outcome(await staff.ask('a'.repeat(500)))).toBe('200');
   });
 
   test("a colleague's upload cannot be read through a draft", async () => {
-    const { body } = await sendFile(cafe.owner, cafe.location.id, 'document', 'Wages');
-    expect(outcome(await manager.post('draft-procedure', body))).toBe('404 not_found');
+    const { body } = await sendFile(
+      cafe.owner,
+      cafe.location.id,
+      'document',
+      'Wages',
+    );
+    expect(outcome(await manager.post('draft-procedure', body))).toBe(
+      '404 not_found',
+    );
   });
 });
 
 describe('Ask', () => {
   test.each([
     ['Where does the trash go?', 'Closing the café', 'bins in the yard'],
-    ['How cold should the freezer be?', 'Fridge and freezer temperatures', '−18 °C'],
+    [
+      'How cold should the freezer be?',
+      'Fridge and freezer temperatures',
+      '−18 °C',
+    ],
     ['How do I close up?', 'Closing the café', 'Set the alarm'],
-    ["I'm ill, who do I tell?", 'Sickness, lateness and swapping shifts', 'phone the manager'],
+    [
+      "I'm ill, who do I tell?",
+      'Sickness, lateness and swapping shifts',
+      'phone the manager',
+    ],
     ['kur rasti gesintuva', 'Pirmoji pagalba ir gaisras', 'prie galinių durų'],
     ['Kada skalbiamos prijuostės?', 'Apranga ir higiena', 'penktadieniais'],
   ])('"%s" is answered from "%s"', async (question, title, quote) => {
-    expect((await staff.ask(question)).body).toEqual({ answer: expect.stringContaining(quote), sources: [{ id: expect.any(String), title }] });
+    expect((await staff.ask(question)).body).toEqual({
+      answer: expect.stringContaining(quote),
+      sources: [{ id: expect.any(String), title }],
+    });
   });
 
-  test.each(['What is the alarm code?', 'Who is our milk supplier?', 'Kada mokamas atlyginimas?', 'What should I do?', "'); & | ! :* \\"])(
-    '"%s" is not covered',
-    async (question) => expect((await staff.ask(question)).body.answer).toBeNull(),
+  test.each([
+    'What is the alarm code?',
+    'Who is our milk supplier?',
+    'Kada mokamas atlyginimas?',
+    'What should I do?',
+    "'); & | ! :* \\",
+  ])('"%s" is not covered', async (question) =>
+    expect((await staff.ask(question)).body.answer).toBeNull(),
   );
 
   test('a refusal lists near matches', async () => {
@@ -84,56 +130,108 @@ describe('Ask', () => {
   });
 
   test("only this location's published procedures count, as they read now", async () => {
-    const here = aiOf(cafe.owner, (await cafe.addLocation({ name: 'Market' })).id);
-    const { id } = await here.publish('Closing', '1. Lock the door\n2. Set the alarm');
+    const here = aiOf(
+      cafe.owner,
+      (await cafe.addLocation({ name: 'Market' })).id,
+    );
+    const { id } = await here.publish(
+      'Closing',
+      '1. Lock the door\n2. Set the alarm',
+    );
     await here.publish('Tax', 'The VAT rate is 21%.', 'draft');
-    expect((await here.ask('What is the VAT rate?')).body).toEqual({ answer: null });
-    expect((await here.ask('How do I backflush?')).body).toEqual({ answer: null });
+    expect((await here.ask('What is the VAT rate?')).body).toEqual({
+      answer: null,
+    });
+    expect((await here.ask('How do I backflush?')).body).toEqual({
+      answer: null,
+    });
 
-    await cafe.owner.patch(`/procedures/${id}`, { body_markdown: 'Pull down the shutter.' });
-    expect((await here.ask('How do I close?')).body.answer).toBe('Pull down the shutter.');
+    await cafe.owner.patch(`/procedures/${id}`, {
+      body_markdown: 'Pull down the shutter.',
+    });
+    expect((await here.ask('How do I close?')).body.answer).toBe(
+      'Pull down the shutter.',
+    );
     await cafe.owner.patch(`/procedures/${id}`, { state: 'draft' });
     expect((await here.ask('How do I close?')).body).toEqual({ answer: null });
   });
 });
 
-describe.skipIf(skipSpeech)('speech, with ffmpeg, pocketsphinx and flite', () => {
-  test.each(['m4a', 'webm'] as const)('a spoken task in %s fills the fields', async (format) => {
-    const { body } = await manager.transcribe(speak(FRYER, format));
-    expect(body.text).toBe('Clean the fryer by six pm high priority Tom');
-    expect((await manager.draftTask(body.text)).body).toEqual(FRYER_DRAFT);
-  });
+describe.skipIf(skipSpeech)(
+  'speech, with ffmpeg, pocketsphinx and flite',
+  () => {
+    test.each(['m4a', 'webm'] as const)(
+      'a spoken task in %s fills the fields',
+      async (format) => {
+        const { body } = await manager.transcribe(speak(FRYER, format));
+        expect(body.text).toBe('Clean the fryer by six pm high priority Tom');
+        expect((await manager.draftTask(body.text)).body).toEqual(FRYER_DRAFT);
+      },
+    );
 
-  test("the location's own names and task titles are heard", async () => {
-    await cafe.hire('Rūta');
-    const task = { title: 'Decant the vermouth', priority: 'low', assignee_type: 'team', due_at: FRYER_DRAFT.due_at, photo_required: false };
-    await cafe.manager.post('/tasks', { location_id: cafe.location.id, ...task });
-    expect((await manager.transcribe(speak('Ask Roota to decant the vermouth'))).body.text).toBe('Ask Rūta to decant the vermouth');
-  });
+    test("the location's own names and task titles are heard", async () => {
+      await cafe.hire('Rūta');
+      const task = {
+        title: 'Decant the vermouth',
+        priority: 'low',
+        assignee_type: 'team',
+        due_at: FRYER_DRAFT.due_at,
+        photo_required: false,
+      };
+      await cafe.manager.post('/tasks', {
+        location_id: cafe.location.id,
+        ...task,
+      });
+      expect(
+        (await manager.transcribe(speak('Ask Roota to decant the vermouth')))
+          .body.text,
+      ).toBe('Ask Rūta to decant the vermouth');
+    });
 
-  test('a voice note becomes steps', async () => {
-    const note = speak('Closing time. First lock the door. Then turn off the lights.');
-    const { body } = await manager.transcribe(note, { purpose: 'procedure' });
-    expect((await manager.draftProcedure(body.text)).body).toEqual({ title: 'Closing time', body_markdown: '1. Lock the door\n2. Turn off the lights' });
-  });
+    test('a voice note becomes steps', async () => {
+      const note = speak(
+        'Closing time. First lock the door. Then turn off the lights.',
+      );
+      const { body } = await manager.transcribe(note, { purpose: 'procedure' });
+      expect((await manager.draftProcedure(body.text)).body).toEqual({
+        title: 'Closing time',
+        body_markdown: '1. Lock the door\n2. Turn off the lights',
+      });
+    });
 
-  test('a recording that cannot be used is refused with the cause', async () => {
-    const refusal = async (bytes: Buffer | string, fields = {}) => outcome(await manager.transcribe(bytes, fields));
-    expect(await refusal(silence(61))).toBe('422 nothing_heard');
-    expect(await refusal(silence(70))).toBe('422 recording_too_long');
-    expect(await refusal(silence(1, 'm4a').subarray(0, 100))).toBe('422 recording_unreadable');
-    expect(await refusal("ffconcat version 1.0\nfile 'recording'")).toBe('422 recording_unreadable');
-    expect(await refusal(silence(1), { language: 'lt' })).toBe('422 speech_off');
-  });
-});
+    test('a recording that cannot be used is refused with the cause', async () => {
+      const refusal = async (bytes: Buffer | string, fields = {}) =>
+        outcome(await manager.transcribe(bytes, fields));
+      expect(await refusal(silence(61))).toBe('422 nothing_heard');
+      expect(await refusal(silence(70))).toBe('422 recording_too_long');
+      expect(await refusal(silence(1, 'm4a').subarray(0, 100))).toBe(
+        '422 recording_unreadable',
+      );
+      expect(await refusal("ffconcat version 1.0\nfile 'recording'")).toBe(
+        '422 recording_unreadable',
+      );
+      expect(await refusal(silence(1), { language: 'lt' })).toBe(
+        '422 speech_off',
+      );
+    });
+  },
+);
 
 test('the app and the operator are told what is off', async () => {
-  expect(await staff.capabilities()).toMatchObject({ translation: false, language_model: false });
-  expect(outcome(await staff.translate(['Lock the door']))).toBe('422 translation_off');
+  expect(await staff.capabilities()).toMatchObject({
+    translation: false,
+    language_model: false,
+  });
+  expect(outcome(await staff.translate(['Lock the door']))).toBe(
+    '422 translation_off',
+  );
 
   vi.stubEnv('PATH', '');
   const { settings } = server.services;
-  const [capabilities, notes] = [capabilitiesOf(enginesFrom(settings)), whatIsOff(settings).join()];
+  const [capabilities, notes] = [
+    capabilitiesOf(enginesFrom(settings)),
+    whatIsOff(settings).join(),
+  ];
   vi.unstubAllEnvs();
   expect(capabilities.speech_languages).toEqual([]);
   expect(notes).toMatch(/setup:voice.*AI_SPEECH_URL.*AI_CHAT_URL/);

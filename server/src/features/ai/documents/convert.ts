@@ -6,17 +6,26 @@ import type { DocumentText } from './read-document';
 export const TIME_LIMIT_MS = 20 * SECOND_MS;
 
 /** Reads the file in a process of its own, which a hostile file can only get killed. */
-export async function documentText(bytes: Buffer, signal: AbortSignal): Promise<string> {
+export async function documentText(
+  bytes: Buffer,
+  signal: AbortSignal,
+): Promise<string> {
   // The heap may outgrow the worker's own memory cap, so that the cap is what ends it.
-  const worker = forkWorker(import.meta.url, 'document', ['--max-old-space-size=1024']);
+  const worker = forkWorker(import.meta.url, 'document', [
+    '--max-old-space-size=1024',
+  ]);
   const timeLimit = AbortSignal.timeout(TIME_LIMIT_MS);
   try {
     const result = await new Promise<DocumentText>((resolve, reject) => {
-      timeLimit.addEventListener('abort', () => resolve({ fault: 'document_too_slow' }));
+      timeLimit.addEventListener('abort', () =>
+        resolve({ fault: 'document_too_slow' }),
+      );
       signal.addEventListener('abort', () => reject(signal.reason));
       worker.on('error', reject).once('message', resolve);
       worker.once('exit', (code) =>
-        code === null ? resolve({ fault: 'document_unpacks_too_large' }) : reject(new Error(`The document reader ended with code ${code}`)),
+        code === null
+          ? resolve({ fault: 'document_unpacks_too_large' })
+          : reject(new Error(`The document reader ended with code ${code}`)),
       );
       worker.send(bytes);
     });

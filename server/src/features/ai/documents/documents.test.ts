@@ -1,29 +1,73 @@
 import { draftProcedureByRules } from '@shift-staff/core/ai/drafting/draft-procedure';
-import { FootnoteReferenceRun, Paragraph, Table, TableCell, TableRow, TextRun } from 'docx';
+import {
+  FootnoteReferenceRun,
+  Paragraph,
+  Table,
+  TableCell,
+  TableRow,
+  TextRun,
+} from 'docx';
 import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { outcome } from '../../../testing/client';
 import { newCafe } from '../../../testing/fixtures';
 import { startTestServer } from '../../../testing/test-server';
-import { compoundFile, inflatingPdf, inflatingWordFile, pdfFile, wordFile } from '../testing/documents';
+import {
+  compoundFile,
+  inflatingPdf,
+  inflatingWordFile,
+  pdfFile,
+  wordFile,
+} from '../testing/documents';
 import { aiOf } from '../testing/requests';
 import { TIME_LIMIT_MS } from './convert';
 import { readDocument } from './read-document';
 
 const TITLE = 'Šaldytuvų valymas';
-const STEPS = ['Išimkite dėžes ir sudėkite jas į atsarginį šaldytuvą, kad maistas nesušiltų ilgiau nei 15 minučių.', 'Nuvalykite lentynas, rankeną ir kraštus.'];
+const STEPS = [
+  'Išimkite dėžes ir sudėkite jas į atsarginį šaldytuvą, kad maistas nesušiltų ilgiau nei 15 minučių.',
+  'Nuvalykite lentynas, rankeną ir kraštus.',
+];
 const DRAFT = { title: TITLE, body_markdown: `1. ${STEPS[0]}\n2. ${STEPS[1]}` };
 
-const step = (text: string, level = 0) => new Paragraph({ text, numbering: { reference: 'steps', level } });
-const bold = (text: string) => new Paragraph({ children: [new TextRun({ text, bold: true })] });
+const step = (text: string, level = 0) =>
+  new Paragraph({ text, numbering: { reference: 'steps', level } });
+const bold = (text: string) =>
+  new Paragraph({ children: [new TextRun({ text, bold: true })] });
 const table = (...rows: (string | Paragraph)[][]) =>
   new Table({
-    rows: rows.map((cells) => new TableRow({ children: cells.map((cell) => new TableCell({ children: [typeof cell === 'string' ? new Paragraph(cell) : cell] })) })),
+    rows: rows.map(
+      (cells) =>
+        new TableRow({
+          children: cells.map(
+            (cell) =>
+              new TableCell({
+                children: [
+                  typeof cell === 'string' ? new Paragraph(cell) : cell,
+                ],
+              }),
+          ),
+        }),
+    ),
   });
 
-const notepad = Buffer.from(`\ufeff${TITLE}\r\n\r\n1. ${STEPS[0]}\r\n2. ${STEPS[1]}\r\n\r\n`);
-const word = await wordFile([new Paragraph({ text: TITLE, heading: 'Heading1' }), new Paragraph(''), ...STEPS.map((text) => step(text))]);
-const pdf = await pdfFile((page) => page.text(TITLE).text(`1. ${STEPS[0]}`).text('1', 300, 700).addPage().text(`2. ${STEPS[1]}`).text('2 iš 2', 300, 700));
+const notepad = Buffer.from(
+  `\ufeff${TITLE}\r\n\r\n1. ${STEPS[0]}\r\n2. ${STEPS[1]}\r\n\r\n`,
+);
+const word = await wordFile([
+  new Paragraph({ text: TITLE, heading: 'Heading1' }),
+  new Paragraph(''),
+  ...STEPS.map((text) => step(text)),
+]);
+const pdf = await pdfFile((page) =>
+  page
+    .text(TITLE)
+    .text(`1. ${STEPS[0]}`)
+    .text('1', 300, 700)
+    .addPage()
+    .text(`2. ${STEPS[1]}`)
+    .text('2 iš 2', 300, 700),
+);
 
 async function draftOf(bytes: Buffer) {
   const result = await readDocument(bytes);
@@ -32,7 +76,9 @@ async function draftOf(bytes: Buffer) {
 
 describe('reading', () => {
   test('text with separate accents reads as with joined ones', async () => {
-    expect(await draftOf(Buffer.from(notepad.toString().normalize('NFD')))).toEqual(DRAFT);
+    expect(
+      await draftOf(Buffer.from(notepad.toString().normalize('NFD'))),
+    ).toEqual(DRAFT);
   });
 
   test("Word's lists, tables, bold headings and footnotes become lines", async () => {
@@ -41,10 +87,19 @@ describe('reading', () => {
         bold('Cold storage'),
         step('Check the door'),
         step('Feel the seal', 1),
-        new Paragraph({ children: [new TextRun('Ask if unsure.'), new FootnoteReferenceRun(1)] }),
+        new Paragraph({
+          children: [
+            new TextRun('Ask if unsure.'),
+            new FootnoteReferenceRun(1),
+          ],
+        }),
         step('Log it'),
         bold('Limits'),
-        table(['Unit', 'Min', 'Max'].map(bold), ['Fridge', '0', '5'], ['Freezer', '', '-18']),
+        table(
+          ['Unit', 'Min', 'Max'].map(bold),
+          ['Fridge', '0', '5'],
+          ['Freezer', '', '-18'],
+        ),
         table(['Milk', '3 days'], ['Soup', '2 days']),
         table([step('Sign the sheet')]),
         new Paragraph({ text: '<b>Gloves</b> & apron', bullet: { level: 0 } }),
@@ -71,23 +126,59 @@ Ask if unsure. (Call Greta)
     });
   });
 
-  const picture = () => sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } }).jpeg().toBuffer();
+  const picture = () =>
+    sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
+      .jpeg()
+      .toBuffer();
   test.each<[string, string, () => Buffer | Promise<Buffer>]>([
-    ['a scan', 'no_text', async () => { const scan = await picture(); return pdfFile((page) => page.image(scan)); }],
+    [
+      'a scan',
+      'no_text',
+      async () => {
+        const scan = await picture();
+        return pdfFile((page) => page.image(scan));
+      },
+    ],
     ['a photo', 'no_text', picture],
     ['blank lines', 'no_text', () => Buffer.from('\r\n \r\n')],
-    ['a PDF with a password', 'password', () => pdfFile((page) => page.text('Hi'), { userPassword: 'x' })],
-    ['a DOCX with a password', 'password', () => compoundFile('EncryptedPackage')],
+    [
+      'a PDF with a password',
+      'password',
+      () => pdfFile((page) => page.text('Hi'), { userPassword: 'x' }),
+    ],
+    [
+      'a DOCX with a password',
+      'password',
+      () => compoundFile('EncryptedPackage'),
+    ],
     ['an old .doc', 'old_word', () => compoundFile('WordDocument')],
-    ['Windows Baltic text', 'not_utf8', () => Buffer.from('\xd0aldytuv\xf8 valymas', 'latin1')],
-    ["Notepad's UTF-16", 'not_utf8', () => Buffer.from(notepad.toString(), 'utf16le')],
-    ['UTF-16 with no mark', 'not_utf8', () => Buffer.from('Closing', 'utf16le')],
+    [
+      'Windows Baltic text',
+      'not_utf8',
+      () => Buffer.from('\xd0aldytuv\xf8 valymas', 'latin1'),
+    ],
+    [
+      "Notepad's UTF-16",
+      'not_utf8',
+      () => Buffer.from(notepad.toString(), 'utf16le'),
+    ],
+    [
+      'UTF-16 with no mark',
+      'not_utf8',
+      () => Buffer.from('Closing', 'utf16le'),
+    ],
     ['a cut-off DOCX', 'unreadable', () => word.subarray(0, 3000)],
     ['a cut-off PDF', 'unreadable', () => pdf.subarray(0, 500)],
     ['rich text', 'unreadable', () => Buffer.from('{\\rtf1\\ansi Closing}')],
-    ['a whole book', 'too_long', () => Buffer.from('Wipe the table.\n'.repeat(500_000))],
+    [
+      'a whole book',
+      'too_long',
+      () => Buffer.from('Wipe the table.\n'.repeat(500_000)),
+    ],
     ['a DOCX that unpacks to 42 MB', 'unpacks_too_large', inflatingWordFile],
-  ])('%s is refused as %s', async (_, cause, make) => expect(await draftOf(await make())).toBe(`document_${cause}`));
+  ])('%s is refused as %s', async (_, cause, make) =>
+    expect(await draftOf(await make())).toBe(`document_${cause}`),
+  );
 });
 
 describe('through the API, in a process of its own', async () => {
@@ -97,22 +188,33 @@ describe('through the API, in a process of its own', async () => {
   const cafe = await newCafe(server);
   const ai = aiOf(cafe.manager, cafe.location.id);
 
-  test.each(Object.entries({ TXT: notepad, DOCX: word, PDF: pdf }))('a %s file gives the draft', async (_, file) => {
-    expect((await ai.convert(file)).body).toEqual(DRAFT);
-  });
+  test.each(Object.entries({ TXT: notepad, DOCX: word, PDF: pdf }))(
+    'a %s file gives the draft',
+    async (_, file) => {
+      expect((await ai.convert(file)).body).toEqual(DRAFT);
+    },
+  );
 
   test('too much is refused', async () => {
-    expect(outcome(await ai.convert(Buffer.alloc(10 * 2 ** 20 + 1, 'a')))).toBe('413 file_too_large');
-    expect(outcome(await ai.convert('Wipe the table.\n'.repeat(2000)))).toBe('422 document_too_long');
+    expect(outcome(await ai.convert(Buffer.alloc(10 * 2 ** 20 + 1, 'a')))).toBe(
+      '413 file_too_large',
+    );
+    expect(outcome(await ai.convert('Wipe the table.\n'.repeat(2000)))).toBe(
+      '422 document_too_long',
+    );
   });
 
   test('the memory cap ends a PDF that unpacks to 2 GB', async () => {
-    expect(outcome(await ai.convert(inflatingPdf()))).toBe('413 document_unpacks_too_large');
+    expect(outcome(await ai.convert(inflatingPdf()))).toBe(
+      '413 document_unpacks_too_large',
+    );
   });
 
   test('the time cap ends a slow file', async () => {
     const timeout = AbortSignal.timeout.bind(AbortSignal);
-    vi.spyOn(AbortSignal, 'timeout').mockImplementation((ms) => timeout(ms === TIME_LIMIT_MS ? 1 : ms));
+    vi.spyOn(AbortSignal, 'timeout').mockImplementation((ms) =>
+      timeout(ms === TIME_LIMIT_MS ? 1 : ms),
+    );
     expect(outcome(await ai.convert(pdf))).toBe('422 document_too_slow');
   });
 });

@@ -26,19 +26,29 @@ async function decode(cwd: string, signal: AbortSignal): Promise<void> {
     '-map_metadata': -1,
     '-fflags': '+bitexact',
   });
-  await runProgram('ffmpeg', options, ['speech.wav'], { cwd, signal }).catch((error: { code?: unknown }) => {
-    throw typeof error.code === 'number' ? new Refusal('recording_unreadable') : error;
-  });
+  await runProgram('ffmpeg', options, ['speech.wav'], { cwd, signal }).catch(
+    (error: { code?: unknown }) => {
+      throw typeof error.code === 'number'
+        ? new Refusal('recording_unreadable')
+        : error;
+    },
+  );
 }
 
 function requireSpeech(samples: Buffer): void {
-  if (samples.length / 2 > MAX_SECONDS * SAMPLE_RATE) throw new Refusal('recording_too_long');
+  if (samples.length / 2 > MAX_SECONDS * SAMPLE_RATE)
+    throw new Refusal('recording_too_long');
   for (let at = 0; at + 1 < samples.length; at += 2)
     if (Math.abs(samples.readInt16LE(at)) >= QUIETEST_PEAK) return;
   throw new Refusal('nothing_heard');
 }
 
-export async function transcribe(recogniser: Recogniser, recording: Buffer, priming: Priming, signal: AbortSignal): Promise<string> {
+export async function transcribe(
+  recogniser: Recogniser,
+  recording: Buffer,
+  priming: Priming,
+  signal: AbortSignal,
+): Promise<string> {
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'shift-staff-voice-'));
   try {
     await fs.writeFile(path.join(folder, 'recording'), recording);
