@@ -6,6 +6,7 @@ import { EXPO_ENV, run } from './run';
 
 const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|\..*)$|\.test\./;
 const COMPRESSIBLE = /\.(js|css|ttf|json|ico)$/;
+const EMPTY_DATABASE = 'scripts/empty-database.ts';
 
 function filesUnder(entry: string): string[] {
   if (!fs.statSync(entry).isDirectory()) return [entry];
@@ -56,5 +57,9 @@ function buildServer(): void {
 
 const only = process.argv[2];
 if (only !== 'server') buildIfStale('app', ['core', 'mobile'], buildApp);
-if (only !== 'app')
+if (only !== 'app') {
   buildIfStale('server', ['core', 'server', 'tsdown.config.ts'], buildServer);
+  buildIfStale('database', [EMPTY_DATABASE], () =>
+    run(`npx tsx ${EMPTY_DATABASE}`),
+  );
+}

@@ -10,6 +10,8 @@ import { claimDatabase } from './platform/installation';
 import { startJobs } from './platform/jobs';
 import { EVENT_CHANNEL } from './platform/live/events';
 import { Hub } from './platform/live/hub';
+import { logRequests } from './platform/request-log';
+import { closeApp } from './platform/shutdown';
 import type { Storage } from './platform/storage';
 
 export interface RunningServer {
@@ -23,10 +25,13 @@ export interface RunningServer {
 export interface ServerParts extends Pick<Services, 'settings' | 'log'> {
   storage: Storage;
   clock: Clock;
+  /** Told of the steps that only a first start takes. */
+  onProgress?(line: string): void;
 }
 
 export async function startServer({
   storage,
+  onProgress,
   ...rest
 }: ServerParts): Promise<RunningServer> {
   const { connection, files } = storage;
@@ -38,7 +43,10 @@ export async function startServer({
 
   try {
     await migrateDatabase(services.db);
-    await claimDatabase(services, (tx) => seedDemo(tx, services));
+    await claimDatabase(services, (tx) => {
+      onProgress?.('Making the sample café…');
+      return seedDemo(tx, services);
+    });
     const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
     undo.push(await startJobs([...jobs, ...connection.upkeep], services));
 
@@ -51,7 +59,8 @@ export async function startServer({
       authenticate,
       hub,
     });
-    undo.push(() => app.close());
+    logRequests(app);
+    undo.push(() => closeApp(app));
     await app.listen({ host: rest.settings.HOST, port: rest.settings.PORT });
     const { port } = app.server.address() as AddressInfo;
     return { app, services, port, stop };

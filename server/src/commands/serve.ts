@@ -1,11 +1,13 @@
 import { FEATURES } from '../features';
 import { systemClock } from '../platform/clock';
+import { listenForCommands } from '../platform/control';
 import { readDemoKey } from '../platform/installation';
 import { createLog } from '../platform/log';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
-import { openStorage } from '../platform/storage';
+import { openStorage, recordsFolder } from '../platform/storage';
 import { startServer, type RunningServer } from '../server';
+import { perform, type OperationRequest } from './operations';
 
 async function announce({ services, port }: RunningServer): Promise<void> {
   for (const feature of FEATURES)
@@ -34,18 +36,42 @@ function explainListenError(
   );
 }
 
+/** Both may come twice: a terminal and npm each pass on Ctrl+C. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
 export async function serve(settings: Settings): Promise<void> {
+  // A log on a full disk or a closed pipe loses lines, and must not end the server.
+  process.stdout.on('error', () => undefined);
   console.log('Opening the database…');
+  const log = createLog(settings);
   const server = await startServer({
     settings,
     storage: await openStorage(settings),
     clock: systemClock,
-    log: createLog(settings),
+    log,
+    onProgress: console.log,
   }).catch((error: NodeJS.ErrnoException) =>
     explainListenError(error, settings),
   );
 
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void server.stop());
-  await announce(server);
+  const stopped = stopSignal();
+  let stopCommands: (() => Promise<void>) | undefined;
+  try {
+    if (!settings.DATABASE_URL)
+      stopCommands = await listenForCommands(
+        recordsFolder(settings),
+        (request) =>
+          perform(server.services.db, settings, request as OperationRequest),
+      );
+    await announce(server);
+    await stopped;
+    log.info('Stopping');
+  } finally {
+    await stopCommands?.();
+    await server.stop();
+  }
 }

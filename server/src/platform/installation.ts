@@ -6,6 +6,11 @@ import type { Services } from './feature';
 import { OperatorError } from './operator-error';
 import { isDemo } from './settings';
 
+export const SET_A_PROVIDER =
+  'Set OIDC_ISSUER, or the Apple or Google settings.';
+export const NO_RECORDS =
+  'There are no records here. Run this command with the same settings as the server.';
+
 /** Marks a new database as a demo or as real, and refuses one of the other kind. */
 export async function claimDatabase(
   { db, settings, clock }: Services,
@@ -25,11 +30,18 @@ export async function claimDatabase(
     if (demo && created.length > 0) await seedDemo(tx);
   });
 
-  const [stored] = await db.select().from(installation);
-  if (stored?.demo === demo) return;
+  await requireSameKind(db, demo);
+}
+
+export async function requireSameKind(db: Db, demo: boolean): Promise<void> {
+  const [stored] = await db
+    .select({ demo: installation.demo })
+    .from(installation);
+  if (!stored) throw new OperatorError(NO_RECORDS);
+  if (stored.demo === demo) return;
   throw new OperatorError(
     demo
-      ? 'This database holds real records, so it needs a sign-in provider. Set OIDC_ISSUER, or the Apple or Google settings.'
+      ? `This database holds real records, so it needs a sign-in provider. ${SET_A_PROVIDER}`
       : 'This database was created as a demo and cannot hold real records. Use an empty one.',
   );
 }

@@ -1,4 +1,9 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import {
+  pino,
+  stdTimeFunctions,
+  type DestinationStream,
+  type Logger,
+} from 'pino';
 import type { Settings } from './settings';
 
 export function rootCause(error: unknown): unknown {
@@ -15,10 +20,15 @@ function withoutValues(error: unknown): object {
 
 export function createLog(
   settings: Settings,
-  destination?: DestinationStream,
+  destination: DestinationStream = process.stdout,
 ): Logger {
   return pino(
-    { level: settings.LOG_LEVEL, serializers: { err: withoutValues } },
+    {
+      level: settings.LOG_LEVEL,
+      timestamp: stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
+      serializers: { err: withoutValues },
+    },
     destination,
   );
 }

@@ -4,6 +4,20 @@ import { OperatorError } from './operator-error';
 const optional = z.string().optional();
 const httpUrl = z.url({ protocol: /^https?$/ }).optional();
 const perMinute = z.coerce.number().int().positive();
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxies = z
+  .string()
+  .refine(
+    (list) =>
+      list.split(',').every((each) => proxy.safeParse(each.trim()).success),
+    'Must list the addresses of your proxies, such as loopback or 10.0.0.0/24',
+  );
 
 const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -19,7 +33,7 @@ const variables = z.object({
     .toLowerCase()
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
-  TRUST_PROXY: optional,
+  TRUST_PROXY: proxies.optional(),
 
   REQUESTS_PER_MINUTE: perMinute.default(600),
   UPLOADS_PER_MINUTE: perMinute.default(60),

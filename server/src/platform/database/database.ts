@@ -3,13 +3,16 @@ import {
   type NodePgDatabase,
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { Job } from '../feature';
 
 /** The database or a transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
 export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The driver's own pool or connection, for code that knows no table. */
+export type Session = pg.Pool | pg.PoolClient;
 
 export interface Listener {
   onMessage(payload: string): void;
@@ -25,6 +28,33 @@ export interface Connection {
   close(): Promise<void>;
 }
 
+type Transaction = Parameters<Parameters<Db['transaction']>[0]>[0];
+
+/** Like `db.transaction`, and `work` also gets the driver's own connection. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (session: Session, tx: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  let lastCommand = '';
+  const note = ({ text }: { text: string }): string => (lastCommand = text);
+  client.connection.on('commandComplete', note);
+  try {
+    const result = await drizzle(client).transaction(
+      (tx) => work(client, tx),
+      config,
+    );
+    // If `work` caught a failed statement, COMMIT rolls back and reports no error.
+    if (lastCommand !== 'COMMIT')
+      throw new Error('The transaction was rolled back');
+    return result;
+  } finally {
+    client.connection.off('commandComplete', note);
+    client.release();
+  }
+}
+
 export function databaseOn(pool: pg.Pool): Database {
   // A broken connection fails its query; without a listener it would also end the process.
   pool.on('error', () => undefined);
@@ -32,13 +62,7 @@ export function databaseOn(pool: pg.Pool): Database {
 
   const db = drizzle(pool);
   // Drizzle's own version keeps the connection for good when BEGIN fails.
-  db.transaction = async (work, config) => {
-    const client = await pool.connect();
-    try {
-      return await drizzle(client).transaction(work, config);
-    } finally {
-      client.release();
-    }
-  };
+  db.transaction = (work, config) =>
+    inTransaction(db, (_session, tx) => work(tx), config);
   return db;
 }

@@ -1,32 +1,62 @@
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { OperatorError } from '../operator-error';
 import { packagePath } from '../paths';
-import type { Database } from './database';
+import { inTransaction, type Database, type Session } from './database';
 
-const MIGRATIONS = { migrationsFolder: packagePath('server/migrations') };
+const MIGRATIONS = readMigrationFiles({
+  migrationsFolder: packagePath('server/migrations'),
+});
 const MIGRATION_LOCK = 7_270_001;
+const APPLIED = 'drizzle.__drizzle_migrations';
 
-/** The number of migrations that this release has. */
-export const DATABASE_FORMAT = readMigrationFiles(MIGRATIONS).length;
+/** A database's format is the number of migrations that it has had. */
+export const DATABASE_FORMAT = MIGRATIONS.length;
 
-export async function migrateDatabase(db: Database): Promise<void> {
-  const client = await db.$client.connect();
-  try {
-    // Several processes may start at once on one database.
-    await client.query(`select pg_advisory_lock(${MIGRATION_LOCK})`);
-    await migrate(drizzle(client), MIGRATIONS);
-    const { rowCount: stored } = await client.query(
-      'select from drizzle.__drizzle_migrations',
+export function refuseNewer(what: string, format: number, known: number): void {
+  if (format > known)
+    throw new OperatorError(
+      `${what} has format ${format}, from a newer release. This release reads up to format ${known}: upgrade it.`,
     );
-    if (stored !== null && stored > DATABASE_FORMAT)
-      throw new OperatorError(
-        `The database has format ${stored}, from a newer release. This release reads up to format ${DATABASE_FORMAT}: upgrade it.`,
-      );
-  } finally {
-    await client
-      .query(`select pg_advisory_unlock(${MIGRATION_LOCK})`)
-      .finally(() => client.release());
+}
+
+/** Zero for an empty database. */
+export async function storedFormat(session: Session): Promise<number> {
+  const table = await session.query(
+    `select where to_regclass('${APPLIED}') is not null`,
+  );
+  if (table.rows.length === 0) return 0;
+  const { rows } = await session.query(`select from ${APPLIED}`);
+  refuseNewer('The database', rows.length, DATABASE_FORMAT);
+  return rows.length;
+}
+
+/** Several processes may start at once on one database. Held until the transaction ends. */
+export async function lockMigrations(session: Session): Promise<void> {
+  await session.query(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+}
+
+/** Drizzle's own migrator can neither stop at a format nor join the transaction of a restore. */
+export async function migrateTo(
+  session: Session,
+  format: number,
+): Promise<void> {
+  const stored = await storedFormat(session);
+  if (stored === 0)
+    await session.query(`
+      create schema drizzle;
+      create table ${APPLIED} (id serial primary key, hash text not null, created_at bigint)`);
+  for (const { sql, hash, folderMillis } of MIGRATIONS.slice(stored, format)) {
+    await session.query(sql.join('\n'));
+    await session.query(
+      `insert into ${APPLIED} (hash, created_at) values ($1, $2)`,
+      [hash, folderMillis],
+    );
   }
+}
+
+export function migrateDatabase(db: Database): Promise<void> {
+  return inTransaction(db, async (session) => {
+    await lockMigrations(session);
+    await migrateTo(session, DATABASE_FORMAT);
+  });
 }

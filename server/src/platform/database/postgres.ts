@@ -10,6 +10,8 @@ export async function openPostgres(url: string): Promise<Connection> {
     connectionTimeoutMillis: 8000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // A process that hangs or loses its network must not keep the others waiting on its locks.
+    idle_in_transaction_session_timeout: 60_000,
     // Compiling a query takes longer than any of ours runs.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
   };

@@ -5,4 +5,10 @@ export interface FileStore {
   /** Null if there is no such file. */
   get(key: string): Promise<Buffer | null>;
   remove(key: string): Promise<void>;
+  /** Every key, in no order. */
+  list(): AsyncIterable<string>;
+}
+
+export function isFileKey(key: string): boolean {
+  return /^[\w-][\w.-]*$/.test(key);
 }

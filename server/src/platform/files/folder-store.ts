@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { makeFolder, syncFolder } from './disk';
-import type { FileStore } from './file-store';
+import { makeFolder, nullIfMissing, requireRoom, syncPath } from './disk';
+import { isFileKey, type FileStore } from './file-store';
 
 export function folderStore(folder: string): FileStore {
   function fileOf(key: string): string {
-    if (!/^[\w-][\w.-]*$/.test(key)) throw new Error('Not a file key');
+    if (!isFileKey(key)) throw new Error('Not a file key');
     return path.join(folder, key);
   }
 
   return {
     async put(key, bytes) {
       await makeFolder(folder);
+      await requireRoom(folder, bytes.length);
       // Renamed into place, so that a crash never leaves half a file under the key.
       const partial = path.join(folder, `.${randomUUID()}`);
       try {
@@ -21,13 +22,14 @@ export function folderStore(folder: string): FileStore {
       } finally {
         await rm(partial, { force: true });
       }
-      await syncFolder(folder);
+      await syncPath(folder);
     },
-    get: (key) =>
-      readFile(fileOf(key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+    get: (key) => readFile(fileOf(key)).catch(nullIfMissing),
     remove: (key) => rm(fileOf(key), { force: true }),
+    async *list() {
+      const entries = await opendir(folder).catch(nullIfMissing);
+      for await (const entry of entries ?? [])
+        if (entry.isFile() && isFileKey(entry.name)) yield entry.name;
+    },
   };
 }

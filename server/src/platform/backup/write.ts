@@ -1,0 +1,97 @@
+import { toIso } from '@shift-staff/core/shared/time';
+import { gzipSync } from 'node:zlib';
+import type { Clock } from '../clock';
+import type { Connection } from '../database/database';
+import { storedFormat } from '../database/migrate';
+import type { FileStore } from '../files/file-store';
+import { VERSION } from '../version';
+import { writeArchive, type Entry } from './archive';
+import {
+  BACKUP_FORMAT,
+  FILES,
+  MANIFEST,
+  RECORDS,
+  type Manifest,
+} from './manifest';
+import { listTables, readPages } from './tables';
+
+export interface Contents {
+  records: number;
+  files: number;
+}
+
+interface Source {
+  /** Closed as soon as the records are read, since the files may take far longer. */
+  connection: Pick<Connection, 'db' | 'close'>;
+  files: FileStore;
+  demo: boolean;
+  clock: Clock;
+}
+
+/** Uploads that nothing uses yet are copied too, but the sweep may take one at any time. */
+const FILES_IN_USE = `select key from media where state = 'attached'`;
+
+/**
+ * The records are one snapshot. A file is stored before the record that names it and never
+ * changes, so listing the files afterwards finds them all. Those that it does not are `missing`.
+ */
+export async function writeBackup(
+  file: string,
+  { connection, files, demo, clock }: Source,
+): Promise<Contents & { missing: string[] }> {
+  const written: Contents = { records: 0, files: 0 };
+  const missing = new Set<string>();
+
+  async function* recordEntries(): AsyncGenerator<Entry> {
+    const session = await connection.db.$client.connect();
+    try {
+      await session.query('begin isolation level repeatable read, read only');
+      const tables = await listTables(session);
+      const manifest: Manifest = {
+        backup_format: BACKUP_FORMAT,
+        database_format: await storedFormat(session),
+        release: VERSION,
+        created_at: toIso(clock.now()),
+        demo,
+        tables: Object.fromEntries(
+          tables.map(({ name, columns }) => [
+            name,
+            columns.map((column) => column.name),
+          ]),
+        ),
+      };
+      yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
+
+      for (const table of tables) {
+        let number = 0;
+        for await (const rows of readPages(session, table)) {
+          written.records += rows.length;
+          number += 1;
+          yield {
+            name: `${RECORDS}/${table.name}/${number}.json.gz`,
+            bytes: gzipSync(`[\n${rows.join(',\n')}\n]\n`),
+          };
+        }
+      }
+      const inUse = await session.query<{ key: string }>(FILES_IN_USE);
+      for (const { key } of inUse.rows) missing.add(key);
+    } finally {
+      await session.query('rollback').finally(() => session.release());
+    }
+  }
+
+  async function* entries(): AsyncGenerator<Entry> {
+    yield* recordEntries();
+    await connection.close();
+    for await (const key of files.list()) {
+      const bytes = await files.get(key);
+      if (!bytes) continue;
+      written.files += 1;
+      missing.delete(key);
+      yield { name: `${FILES}/${key}`, bytes };
+    }
+  }
+
+  await writeArchive(file, entries());
+  return { ...written, missing: [...missing] };
+}
