@@ -1,6 +1,5 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
-import fs from 'node:fs';
-import path from 'node:path';
+import { findOnPath } from '../../scripts/programs';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -11,18 +10,12 @@ export const PHONE = {
   timezoneId: 'Europe/London',
 } satisfies BrowserContextOptions;
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
 /** CHROMIUM_PATH, else a Chromium on PATH. Undefined leaves Playwright to use its own. */
-export function installedChromium() {
-  const onPath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((folder) => BROWSER_NAMES.map((name) => path.join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? onPath.find(fs.existsSync);
-}
+const executablePath =
+  process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser');
 
 export function launchOptions(...args: string[]) {
-  return { executablePath: installedChromium(), args };
+  return { executablePath, args };
 }
 
 /** A camera and a microphone that play files (y4m or mjpeg; wav), or Chromium's test pattern and beep. */
@@ -80,7 +73,7 @@ export async function openApp(
     at,
     location,
     prepare,
-    permissions = [],
+    permissions,
     ...options
   }: OpenOptions = {},
 ) {
@@ -97,7 +90,7 @@ export async function openApp(
     baseURL: url,
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     geolocation: at && toGeolocation(at),
-    permissions: at ? ['geolocation', ...permissions] : permissions,
+    permissions: at ? ['geolocation', ...(permissions ?? [])] : permissions,
     ...options,
   });
   const page = await context.newPage();

@@ -7,3 +7,5 @@ export const takeDemoKeyFromAddress = (): string | null => null;
 export const setPageLanguage: (language: string) => void = () => undefined;
 
 export const warnBeforeClosing = (): (() => void) => () => undefined;
+
+export const onAddressEdited: (listener: () => void) => void = () => undefined;

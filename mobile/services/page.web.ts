@@ -19,3 +19,8 @@ export function warnBeforeClosing(): () => void {
   window.addEventListener('beforeunload', warn);
   return () => window.removeEventListener('beforeunload', warn);
 }
+
+/** A link opened in a tab that already shows the app changes only the part after the #. */
+export function onAddressEdited(listener: () => void): void {
+  window.addEventListener('hashchange', listener);
+}
