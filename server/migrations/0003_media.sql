@@ -7,8 +7,8 @@ create table media (
   kind text not null check (kind in ('photo', 'voice', 'document')),
   -- Of the bytes as they were sent.
   sha256 text not null,
-  -- 'discarded' marks files that the sweep has yet to delete.
-  state text not null check (state in ('unused', 'attached', 'discarded')),
+  -- 'writing' and 'discarded' mark files that may be only partly there.
+  state text not null check (state in ('writing', 'unused', 'attached', 'discarded')),
   created_at timestamptz not null
 );
 

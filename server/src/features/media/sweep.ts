@@ -1,6 +1,6 @@
 import { UNUSED_UPLOAD_DAYS } from '@shift-staff/core/media/limits';
 import { DAY_MS, toIso } from '@shift-staff/core/shared/time';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, ne } from 'drizzle-orm';
 import { media } from '../../platform/database/tables/media';
 import type { Services } from '../../platform/feature';
 import { removeFiles } from './uploads';
@@ -20,7 +20,7 @@ export async function sweepUnusedUploads({
   await db
     .update(media)
     .set({ state: 'discarded' })
-    .where(and(eq(media.state, 'unused'), lt(media.created_at, cutoff)));
+    .where(and(ne(media.state, 'attached'), lt(media.created_at, cutoff)));
 
   for (;;) {
     const batch = await db

@@ -32,7 +32,10 @@ export async function removeFiles(
   await files.remove(fileKey(key, 'thumb'));
 }
 
-/** The files are on disk before the record exists, so a key never leads nowhere. */
+/**
+ * The record comes before the files, so that the sweep finds whatever a crash
+ * or a full disk leaves behind. The key is given only once both are stored.
+ */
 export async function storeUpload(
   { db, files, clock }: Services,
   actor: Actor,
@@ -40,34 +43,31 @@ export async function storeUpload(
   bytes: Buffer,
 ): Promise<string> {
   if (bytes.length === 0) throw new Refusal('file_empty');
-  const key = randomUUID();
-  if (kind === 'photo') await putPhoto(files, key, await preparePhoto(bytes));
-  else await files.put(key, bytes);
+  const photo = kind === 'photo' ? await preparePhoto(bytes) : undefined;
+  const { record } = await insertOnce(
+    db,
+    media,
+    {
+      id,
+      key: randomUUID(),
+      kind,
+      location_id: location,
+      uploaded_by: actor.user.id,
+      sha256: createHash('sha256').update(bytes).digest('hex'),
+      state: 'writing',
+      created_at: toIso(clock.now()),
+    },
+    ['location_id', 'uploaded_by', 'kind', 'sha256'],
+  );
+  const { key, state } = record;
+  if (state !== 'writing') return key;
 
-  const upload = {
-    id,
-    key,
-    kind,
-    location_id: location,
-    uploaded_by: actor.user.id,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
-    state: 'unused' as const,
-    created_at: toIso(clock.now()),
-  };
-  try {
-    const { record, isNew } = await insertOnce(db, media, upload, [
-      'location_id',
-      'uploaded_by',
-      'kind',
-      'sha256',
-    ]);
-    if (!isNew) await removeFiles(files, key);
-    return record.key;
-  } catch (error) {
-    // After any other failure the record may have been committed, so its files stay.
-    if (error instanceof Refusal) await removeFiles(files, key);
-    throw error;
-  }
+  await (photo ? putPhoto(files, key, photo) : files.put(key, bytes));
+  await db
+    .update(media)
+    .set({ state: 'unused' })
+    .where(and(eq(media.key, key), eq(media.state, 'writing')));
+  return key;
 }
 
 export async function findUpload(db: Db, key: string): Promise<MediaRow> {

@@ -9,7 +9,9 @@ export const media = pgTable('media', {
   uploaded_by: uuid().notNull(),
   kind: text().$type<MediaKind>().notNull(),
   sha256: text().notNull(),
-  state: text().$type<'unused' | 'attached' | 'discarded'>().notNull(),
+  state: text()
+    .$type<'writing' | 'unused' | 'attached' | 'discarded'>()
+    .notNull(),
   created_at: instant().notNull(),
 });
 
