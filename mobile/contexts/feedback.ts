@@ -1,5 +1,6 @@
 import { errorText } from '@/services/i18n';
 import { observable } from '@/services/observable';
+import { credentials } from '@/services/session';
 
 export interface Question {
   title: string;
@@ -58,10 +59,21 @@ export function askForText(question: TextQuestion): Promise<string | null> {
   return ask(question);
 }
 
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
+function show(message: string, failed: boolean): void {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(() => currentToast.set(null), failed ? 7000 : 3000);
+  currentToast.set({ id: ++lastId, message, failed });
+}
+
 export function showToast(message: string): void {
-  currentToast.set({ id: ++lastId, message, failed: false });
+  show(message, false);
 }
 
 export function showError(error: unknown): void {
-  currentToast.set({ id: ++lastId, message: errorText(error), failed: true });
+  show(errorText(error), true);
 }
+
+// A question put to one person must not be answered by the next.
+credentials.subscribe(() => openQuestion.get()?.answer(null));

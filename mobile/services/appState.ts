@@ -6,8 +6,12 @@ export function onWake(listener: () => void): () => void {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
   });
-  const network = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  // Android also reports changes in signal strength, which are no news.
+  let before: string | undefined;
+  const network = addNetworkStateListener(({ isConnected, type }) => {
+    const now = `${isConnected} ${type}`;
+    if (isConnected && now !== before) listener();
+    before = now;
   });
   return () => {
     foreground.remove();

@@ -13,7 +13,11 @@ const hosts = observable<string[]>([]);
  * Draws the open dialog and the toast. The app has one and so has each sheet,
  * and the newest draws: iOS shows nothing over a modal unless it is inside it.
  */
-export function FeedbackHost(): ReactElement | null {
+export function FeedbackHost({
+  overSheet,
+}: {
+  overSheet?: boolean;
+}): ReactElement | null {
   const styles = useStyles();
   const id = useId();
   const isTopmost = useObservable(hosts).at(-1) === id;
@@ -32,11 +36,12 @@ export function FeedbackHost(): ReactElement | null {
         <Snackbar
           key={toast.id}
           visible
-          duration={toast.failed ? 7000 : 3000}
-          onDismiss={() =>
-            currentToast.get() === toast && currentToast.set(null)
-          }
-          wrapperStyle={styles.toastPlace}
+          duration={Infinity}
+          onDismiss={() => currentToast.set(null)}
+          wrapperStyle={[
+            styles.toastPlace,
+            overSheet ? styles.top : styles.bottom,
+          ]}
           style={[styles.toast, toast.failed && styles.failed]}
         >
           <Text
@@ -54,8 +59,10 @@ export function FeedbackHost(): ReactElement | null {
 }
 
 const useStyles = themed((colors) => ({
-  // Clear of the tab bar and of a screen's foot, and never in the way of a tap.
-  toastPlace: { bottom: 84, alignItems: 'center', pointerEvents: 'none' },
+  toastPlace: { alignItems: 'center', pointerEvents: 'none' },
+  // Clear of the tab bar and of a screen's foot, or of the sheet.
+  bottom: { bottom: 84 },
+  top: { top: 48, bottom: 'auto' },
   toast: {
     width: '90%',
     maxWidth: 400,

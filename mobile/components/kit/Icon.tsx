@@ -20,7 +20,12 @@ export function Icon({
   const colors = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Feather name={name} size={size} color={colors[color]} />
+      <Feather
+        name={name}
+        size={size}
+        color={colors[color]}
+        style={{ lineHeight: size }}
+      />
     </View>
   );
 }

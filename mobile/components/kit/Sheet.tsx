@@ -62,7 +62,7 @@ export function Sheet({
           </Stack>
         ) : null}
       </View>
-      <FeedbackHost />
+      <FeedbackHost overSheet />
     </Overlay>
   );
 }

@@ -1,5 +1,5 @@
 export const account = {
-  tagline: 'Clock in, get the day’s work done, keep the records.',
+  tagline: 'Shifts, tasks and records in one place.',
   demoBanner: 'Demo with sample data. Not for real records.',
   continueWith: 'Continue with {{name}}',
   firstTime:
