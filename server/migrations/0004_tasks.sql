@@ -111,6 +111,10 @@ create index tasks_open_by_assignment on tasks (assignment, due_at, id)
 create index tasks_done on tasks (location_id, completed_at, id) where state = 'done';
 create index tasks_done_by_assignment on tasks (assignment, completed_at, id)
   where state = 'done';
+create index cleaning_done on tasks (location_id, completed_at, id)
+  where state = 'done' and food_safety;
+create index cleaning_done_by_assignment on tasks (assignment, completed_at, id)
+  where state = 'done' and food_safety;
 -- For reports.
 create index tasks_by_deadline on tasks (location_id, due_at, id);
 -- Lets the sweep delete an unused upload without reading every task.
