@@ -5,6 +5,7 @@ create table equipment (
   kind text not null check (kind in ('fridge', 'freezer')),
   min_c double precision not null,
   max_c double precision not null check (max_c > min_c),
+  created_at timestamptz not null,
   retired_at timestamptz
 );
 create index equipment_by_location on equipment (location_id);

@@ -1,3 +1,5 @@
 import type { RefusalTable } from '../shared/refusals';
 
-export const reportRefusals = {} as const satisfies RefusalTable;
+export const reportRefusals = {
+  report_period_backwards: [400, 'The period ends before it starts.'],
+} as const satisfies RefusalTable;

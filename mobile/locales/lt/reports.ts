@@ -1,3 +1,43 @@
 export const reports = {
-  errors: {},
+  title: 'Ataskaitos',
+  detail: 'PDF arba CSV',
+  type: 'Ataskaita',
+  types: {
+    attendance: 'Darbo laikas',
+    tasks: 'Užduotys',
+    compliance: 'Maisto sauga',
+  },
+  contents: {
+    attendance:
+      'Visos pamainos su laiku, minutėmis, žymomis ir pataisymais. PDF faile – ir sumos pagal darbuotoją.',
+    tasks:
+      'Kas ir kada atliko kiekvieną užduotį: žingsniai, įrodymai, grąžinimai ir atšaukimai.',
+    compliance:
+      'Temperatūra ir korekciniai veiksmai, saugos patikros, atliktas ir praleistas valymas.',
+  },
+  period: 'Laikotarpis',
+  periods: {
+    thisWeek: 'Ši savaitė',
+    lastWeek: 'Praėjusi savaitė',
+    thisMonth: 'Šis mėnuo',
+    lastMonth: 'Praėjęs mėnuo',
+  },
+  ownDates: 'Kitos datos',
+  from: 'Nuo',
+  to: 'Iki',
+  locations: 'Padaliniai',
+  chooseLocation: 'Pasirinkite bent vieną padalinį.',
+  format: 'Formatas',
+  language: 'Ataskaitos kalba',
+  export: 'Eksportuoti {{format}}',
+  printHint:
+    'Atsivers naršyklės spausdinimo langas. Jame pasirinkite „Išsaugoti kaip PDF“.',
+  errors: {
+    report_period_backwards:
+      'Paskutinė diena negali būti ankstesnė už pirmąją.',
+    report_too_long:
+      'PDF failui ši ataskaita per ilga. Pasirinkite trumpesnį laikotarpį arba CSV.',
+    report_not_saved:
+      'Nepavyko išsaugoti ataskaitos ar ja pasidalyti. Patikrinkite, ar telefone yra vietos, ir bandykite dar kartą.',
+  },
 };

@@ -7,6 +7,7 @@ import {
   EQUIPMENT_MAX,
   isValidRange,
 } from '@shift-staff/core/food-safety/temperature';
+import { compareNames } from '@shift-staff/core/shared/order';
 import { toIso } from '@shift-staff/core/shared/time';
 import type { Role } from '@shift-staff/core/team/roles';
 import type { Location } from '@shift-staff/core/team/schemas';
@@ -61,27 +62,28 @@ async function findEquipment(db: Db, where: SQL): Promise<Equipment[]> {
   }));
 }
 
-const byName = new Intl.Collator('lt', { numeric: true });
-
 export async function listEquipment(
   db: Db,
   locationId: string,
 ): Promise<Equipment[]> {
   const units = await findEquipment(db, eq(equipment.location_id, locationId));
-  return units.sort((one, other) => byName.compare(one.name, other.name));
+  return units.sort((one, other) => compareNames(one.name, other.name));
 }
 
 export function addEquipment(
-  { db }: Services,
+  { db, clock }: Services,
   actor: Actor,
   request: NewEquipment,
 ): Promise<Equipment> {
   const { location } = requireRole(actor, request.location_id, 'manager');
   if (!isValidRange(request)) throw new Refusal('range_invalid');
   return db.transaction(async (tx) => {
-    const { record, isNew } = await insertOnce(tx, equipment, request, [
-      'location_id',
-    ]);
+    const { record, isNew } = await insertOnce(
+      tx,
+      equipment,
+      { ...request, created_at: toIso(clock.now()) },
+      ['location_id'],
+    );
     if (isNew) {
       requireModule(location);
       const total = await tx.$count(

@@ -218,7 +218,7 @@ test('equipment needs a range that runs upwards, sorts by name and has a limit',
   ).toEqual(['fridge 2', 'Fridge 10', 'Milk fridge', 'Šaldiklis', 'Vitrina']);
 
   await server.sql(
-    `insert into equipment select gen_random_uuid(), $1, 'Spare', 'fridge', 0, 5 from generate_series(6, $2)`,
+    `insert into equipment select gen_random_uuid(), $1, 'Spare', 'fridge', 0, 5, now() from generate_series(6, $2)`,
     [location_id, EQUIPMENT_MAX],
   );
   expect(outcome(await add({}))).toBe('422 list_full');

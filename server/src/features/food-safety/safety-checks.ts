@@ -9,7 +9,7 @@ import {
   type PageQuery,
 } from '@shift-staff/core/shared/schemas';
 import { timeOfAct, toIso } from '@shift-staff/core/shared/time';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { requireRole, type Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
@@ -48,6 +48,24 @@ export function logSafetyCheck(
   });
 }
 
+export function selectSafetyChecks(
+  db: Db,
+  where: SQL | undefined,
+  order: SQL,
+  limit: number,
+): Promise<SafetyCheck[]> {
+  return db
+    .select({
+      ...getTableColumns(safetyChecks),
+      done_by_name: users.display_name,
+    })
+    .from(safetyChecks)
+    .innerJoin(users, eq(users.id, safetyChecks.done_by))
+    .where(where)
+    .orderBy(order)
+    .limit(limit);
+}
+
 const checkKey = z.tuple([instantInput, id]);
 
 export async function listSafetyChecks(
@@ -56,21 +74,12 @@ export async function listSafetyChecks(
   { cursor, limit }: PageQuery,
 ): Promise<Page<SafetyCheck>> {
   const after = readCursor(cursor, checkKey);
-  const newestFirst = await db
-    .select({
-      ...getTableColumns(safetyChecks),
-      done_by_name: users.display_name,
-    })
-    .from(safetyChecks)
-    .innerJoin(users, eq(users.id, safetyChecks.done_by))
-    .where(
-      and(
-        eq(safetyChecks.location_id, locationId),
-        after &&
-          sql`(${safetyChecks.done_at}, ${safetyChecks.id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(safetyChecks.done_at), desc(safetyChecks.id))
-    .limit(limit + 1);
-  return toPage(newestFirst, limit, (last) => [last.done_at, last.id]);
+  const where = and(
+    eq(safetyChecks.location_id, locationId),
+    after &&
+      sql`(${safetyChecks.done_at}, ${safetyChecks.id}) < (${after[0]}, ${after[1]})`,
+  );
+  const newestFirst = sql`${safetyChecks.done_at} desc, ${safetyChecks.id} desc`;
+  const checks = await selectSafetyChecks(db, where, newestFirst, limit + 1);
+  return toPage(checks, limit, (last) => [last.done_at, last.id]);
 }

@@ -1,3 +1,118 @@
-import type { Feature } from '../../platform/feature';
+import { reportFileName } from '@shift-staff/core/reports/choices';
+import {
+  reportRequest,
+  type ReportRequest,
+} from '@shift-staff/core/reports/schemas';
+import { compareNames } from '@shift-staff/core/shared/order';
+import moment from 'moment-timezone';
+import {
+  requireRole,
+  type Actor,
+  type ActorMembership,
+} from '../../platform/access';
+import type { Feature, Services } from '../../platform/feature';
+import type { Api } from '../../platform/http/api';
+import { Refusal } from '../../platform/refusal';
+import { closeForgottenShifts } from '../attendance/auto-close';
+import { attendanceReport } from './attendance';
+import { complianceReport } from './compliance';
+import { csvFormat } from './csv';
+import { htmlFormat } from './html';
+import type { Format, Report, Scope, Site } from './report';
+import { spool } from './spool';
+import { tasksReport } from './tasks';
+import { en } from './words/en';
+import { lt } from './words/lt';
 
-export const reportsFeature: Feature = { routes: () => undefined };
+const REPORTS = {
+  attendance: attendanceReport,
+  tasks: tasksReport,
+  compliance: complianceReport,
+};
+const FORMATS = { csv: csvFormat, html: htmlFormat };
+const WORDS = { en, lt };
+
+function siteOf({ location, business_name }: ActorMembership): Site {
+  const zone = moment.tz.zone(location.timezone);
+  if (!zone) throw new Error(`Unknown time zone ${location.timezone}`);
+  return { ...location, business_name, zone };
+}
+
+function scopeOf(
+  { db, clock }: Services,
+  actor: Actor,
+  request: ReportRequest,
+): Scope {
+  const [first, ...others] = [...new Set(request.location_ids)]
+    .map((id) => requireRole(actor, id, 'manager'))
+    .map(siteOf)
+    .sort((one, other) => compareNames(one.name, other.name));
+  if (!first) throw new Refusal('forbidden');
+  const { type, from, to, lang = actor.user.ui_lang } = request;
+  if (to < from) throw new Refusal('report_period_backwards');
+  return {
+    db,
+    actor,
+    type,
+    from,
+    to,
+    lang,
+    sites: [first, ...others],
+    now: clock.now(),
+    words: WORDS[lang],
+  };
+}
+
+async function* bodyOf(
+  { sites }: Scope,
+  { sections }: Report,
+  format: Format,
+): AsyncGenerator<string> {
+  for (const site of sites)
+    for (const section of sections) yield* format.section(section, site);
+  yield format.closing;
+}
+
+function routes(api: Api, services: Services): void {
+  api.post(
+    '/reports',
+    {
+      schema: {
+        summary:
+          'Attendance, tasks or compliance as a CSV file, or as HTML to print',
+        'x-access': 'manager',
+        'x-rate': 'upload',
+        body: reportRequest,
+      },
+    },
+    async ({ actor, body }, reply) => {
+      const scope = scopeOf(services, actor, body);
+      const gone = new AbortController();
+      reply.raw.once('close', () => gone.abort());
+
+      await closeForgottenShifts(services);
+      const report = REPORTS[body.type](scope);
+      const format = FORMATS[body.format](scope, report);
+      try {
+        const { bytes, content } = await spool(
+          bodyOf(scope, report, format),
+          format.opening,
+          gone.signal,
+        );
+        return reply
+          .type(format.contentType)
+          .header('content-length', bytes)
+          .header(
+            'content-disposition',
+            `attachment; filename="${reportFileName(body)}.${body.format}"`,
+          )
+          .send(content);
+      } catch (error) {
+        if (!gone.signal.aborted) throw error;
+        return reply.hijack();
+      }
+    },
+  );
+}
+
+export const reportsFeature: Feature = { routes };

@@ -16,6 +16,7 @@ export const equipment = pgTable('equipment', {
   kind: text().$type<EquipmentKind>().notNull(),
   min_c: doublePrecision().notNull(),
   max_c: doublePrecision().notNull(),
+  created_at: instant().notNull(),
   retired_at: instant(),
 });
 

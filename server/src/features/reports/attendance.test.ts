@@ -1,0 +1,231 @@
+import { afterAll, expect, test } from 'vitest';
+import { outcome, type Client } from '../../testing/client';
+import { clock, newCafe, vilnius } from '../../testing/fixtures';
+import {
+  csvRecords,
+  exportReport,
+  printedRows,
+} from '../../testing/report-fixtures';
+import { startTestServer } from '../../testing/test-server';
+
+const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
+afterAll(() => server.stop());
+
+async function work(
+  person: Client,
+  location: object,
+  start: string,
+  end?: string,
+) {
+  server.clock.set(vilnius(start));
+  const { body } = await clock(person, 'in', location);
+  if (end) {
+    server.clock.set(vilnius(end));
+    await clock(person, 'out', location);
+  }
+  return body.shift;
+}
+
+async function cafeInJanuary() {
+  server.clock.set(vilnius('2027-01-30 09:00'));
+  return newCafe(server);
+}
+
+test('a week of shifts is one row each with minutes, and 3 × 7 h 20 totals 22.00 h', async () => {
+  const { location, manager, hire } = await cafeInJanuary();
+  const zydrune = await hire('Žydrūnė Šležaitė');
+  for (const day of ['07', '08', '11', '14', '15'])
+    await work(
+      zydrune,
+      location,
+      `2027-02-${day} 08:00`,
+      `2027-02-${day} 15:20`,
+    );
+
+  const { body, headers } = await exportReport(manager, location);
+  expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
+  expect(headers.get('content-disposition')).toContain(
+    'attendance_2027-02-08_2027-02-14.csv',
+  );
+  expect(Number(headers.get('content-length'))).toBe(body.length);
+  expect(body.toString()).toMatch(/^\uFEFFlocation,date,person,.*\r\n/);
+  expect(body.toString()).not.toMatch(/54\.68|25\.27/);
+  expect(csvRecords(body)).toMatchObject(
+    ['08', '11', '14'].map((day) => ({
+      location: 'Old Town',
+      person: 'Žydrūnė Šležaitė',
+      started_at: `2027-02-${day} 08:00`,
+      ended_at: `2027-02-${day} 15:20`,
+      minutes: '440',
+    })),
+  );
+
+  const page = await exportReport(manager, location, {
+    format: 'html',
+    lang: 'lt',
+  });
+  expect(printedRows(page.body)[0]).toBe(
+    'Žydrūnė Šležaitė | 3 | 1320 | 22 val. 0 min. | 22,00 | ',
+  );
+});
+
+test('a shift belongs to the day on which it starts, in its own location’s zone', async () => {
+  const { location, owner, staff, addLocation } = await cafeInJanuary();
+  const london = await addLocation({
+    name: 'London',
+    timezone: 'Europe/London',
+  });
+  await work(staff, location, '2027-01-31 18:30', '2027-02-01 01:15');
+  await work(staff, location, '2027-02-08 00:30', '2027-02-08 01:00');
+  await work(owner, london, '2027-02-08 01:30', '2027-02-08 02:30');
+  await work(staff, location, '2027-03-27 22:00', '2027-03-28 06:00');
+
+  const between = async (from: string, to: string) =>
+    csvRecords(
+      (
+        await exportReport(owner, location, {
+          from,
+          to,
+          location_ids: [location.id, london.id, location.id],
+        })
+      ).body,
+    ).map((row) => `${row.location} ${row.started_at} ${row.minutes}`);
+  expect(await between('2027-01-01', '2027-01-31')).toEqual([
+    'Old Town 2027-01-31 18:30 405',
+  ]);
+  expect(await between('2027-02-01', '2027-02-07')).toEqual([
+    'London 2027-02-07 23:30 60',
+  ]);
+  expect(await between('2027-02-08', '2027-02-08')).toEqual([
+    'Old Town 2027-02-08 00:30 30',
+  ]);
+  expect(await between('2027-03-01', '2027-03-31')).toEqual([
+    'Old Town 2027-03-27 22:00 420',
+  ]);
+});
+
+test('shifts without an end are flagged and left out of the totals', async () => {
+  const { location, owner, manager, staff, hire } = await cafeInJanuary();
+  const leaver = await hire('Rokas Žukas');
+  await work(leaver, location, '2027-02-08 08:00');
+  await manager.patch(`/memberships/${leaver.membership.id}`, {
+    active: false,
+  });
+  await work(staff, location, '2027-02-08 09:00');
+  await work(manager, location, '2027-02-09 00:30');
+  server.clock.set(vilnius('2027-02-09 07:00'));
+
+  expect(csvRecords((await exportReport(owner, location)).body)).toMatchObject([
+    {
+      person: 'Rokas Žukas',
+      minutes: '',
+      flags: 'Deactivated on shift, Waiting for review',
+    },
+    { person: 'Tom Baker', minutes: '', ended_at: '', state: 'Auto-closed' },
+    { person: 'Greta Mockutė', minutes: '', state: 'Open' },
+  ]);
+  const page = (await exportReport(owner, location, { format: 'html' })).body;
+  expect(printedRows(page)).toContain('Total | 0 | 0 | 0 h 0 min | 0.00 | 3');
+  expect(page.toString()).toContain('still open 1, without a clock-out 2');
+});
+
+test('staff export nothing, and a manager only their own locations', async () => {
+  const { location, owner, manager, staff, addLocation } =
+    await cafeInJanuary();
+  const station = await addLocation();
+  const both = { location_ids: [location.id, station.id] };
+  for (const type of ['attendance', 'tasks', 'compliance']) {
+    expect(outcome(await exportReport(staff, location, { type }))).toBe(
+      '403 forbidden',
+    );
+    expect(outcome(await exportReport(manager, station, { type }))).toBe(
+      '403 forbidden',
+    );
+    expect(
+      outcome(await exportReport(manager, location, { type, ...both })),
+    ).toBe('403 forbidden');
+    const { body } = await exportReport(owner, location, { type, ...both });
+    expect(body.toString().split('\r\n')).toEqual([
+      expect.stringContaining('location,'),
+      '',
+    ]);
+  }
+});
+
+test.each([
+  [{ to: '2027-02-07' }, '400 report_period_backwards'],
+  [{ from: '2027-02-30' }, '400 malformed'],
+  [{ location_ids: [] }, '400 malformed'],
+  [{ format: 'xls' }, '400 malformed'],
+])('%j is refused', async (fields, refusal) => {
+  const { location, manager } = await cafeInJanuary();
+  expect(outcome(await exportReport(manager, location, fields))).toBe(refusal);
+});
+
+const MANY = 1200;
+
+/** Several pages of one-minute shifts. */
+async function busyCafe() {
+  const cafe = await cafeInJanuary();
+  await server.sql(
+    `insert into shifts (id, membership_id, user_id, location_id, business_id, started_at, ended_at, minutes, state)
+     select gen_random_uuid(), $1, $2, $3, $4, start, start + interval '1 minute', 1, 'closed'
+     from generate_series(1, ${MANY}) n, lateral (select $5::timestamptz + n * interval '2 minutes' as start) times`,
+    [
+      cafe.staff.membership.id,
+      cafe.staff.id,
+      cafe.location.id,
+      cafe.business.id,
+      vilnius('2027-02-08 09:00'),
+    ],
+  );
+  return cafe;
+}
+
+/** Runs `act` between the first and the second page of the export that `run` asks for. */
+async function betweenPages<Reply>(
+  act: () => Promise<unknown>,
+  run: () => Promise<Reply>,
+) {
+  const { db } = server.services;
+  const execute = db.execute.bind(db);
+  let reads = 0;
+  // The first read fixes the ids.
+  db.execute = (async (query: never) => {
+    if (++reads === 3) await act();
+    return execute(query);
+  }) as never;
+  return run().finally(() => Reflect.deleteProperty(db, 'execute'));
+}
+
+test('a shift that is moved during an export appears once', async () => {
+  const { location, manager, staff } = await busyCafe();
+  const moveFirstToTheEnd = () =>
+    server.sql(
+      `update shifts set started_at = started_at + interval '4 days', ended_at = ended_at + interval '4 days'
+       where user_id = $1 and started_at = $2`,
+      [staff.id, vilnius('2027-02-08 09:02')],
+    );
+  const { body } = await betweenPages(moveFirstToTheEnd, () =>
+    exportReport(manager, location),
+  );
+  const starts = csvRecords(body).map((row) => row.started_at);
+  expect(starts).toHaveLength(MANY);
+  expect(starts).toEqual([...new Set(starts)].sort());
+  expect(
+    csvRecords((await exportReport(manager, location)).body).at(-1)?.date,
+  ).toBe('2027-02-12');
+});
+
+test('a failure midway is an error, never a short file', async () => {
+  const { location, manager } = await busyCafe();
+  const loseDatabase = () => Promise.reject(new Error('Connection terminated'));
+  for (const format of ['csv', 'html'])
+    expect(
+      outcome(
+        await betweenPages(loseDatabase, () =>
+          exportReport(manager, location, { format }),
+        ),
+      ),
+    ).toBe('503 unavailable');
+});

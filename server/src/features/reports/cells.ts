@@ -1,0 +1,51 @@
+import type { Language } from '@shift-staff/core/shared/language';
+import {
+  MINUTE_MS,
+  toMs,
+  wasSentLate,
+  type Instant,
+} from '@shift-staff/core/shared/time';
+import type { Site } from './report';
+
+const twoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`;
+
+/**
+ * `YYYY-MM-DD HH:mm`, which spreadsheets read as a time in both languages.
+ * Spelled out by hand, since `toISOString` would take a tenth of a long export's time.
+ */
+export function localStamp(instant: Instant, { zone }: Site): string {
+  const ms = toMs(instant);
+  const wall = new Date(ms - zone.utcOffset(ms) * MINUTE_MS);
+  const date = `${wall.getUTCFullYear()}-${twoDigits(wall.getUTCMonth() + 1)}-${twoDigits(wall.getUTCDate())}`;
+  return `${date} ${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
+}
+
+/** The time of receipt, only where it differs from the time of the act. */
+export function lateReceipt(
+  at: Instant | null,
+  receivedAt: Instant | null,
+  site: Site,
+): string | null {
+  return at && receivedAt && wasSentLate(at, receivedAt)
+    ? localStamp(receivedAt, site)
+    : null;
+}
+
+export function withDecimalMark(
+  value: number | string,
+  lang: Language,
+): string {
+  return lang === 'lt' ? String(value).replace('.', ',') : String(value);
+}
+
+export function printedNumber(value: number, lang: Language): string {
+  return withDecimalMark(value, lang).replace('-', '−');
+}
+
+export function listed(
+  parts: (string | null | false)[],
+  separator = ', ',
+): string {
+  return parts.filter(Boolean).join(separator);
+}

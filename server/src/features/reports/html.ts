@@ -1,0 +1,138 @@
+import { listed, localStamp, printedNumber } from './cells';
+import { printStyle } from './print-style';
+import type {
+  Cell,
+  Column,
+  Field,
+  Format,
+  Report,
+  Row,
+  Scope,
+  Summary,
+  Table,
+} from './report';
+
+const escaped = (text: string): string =>
+  text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
+const classOf = (name: string | false | undefined): string =>
+  name ? ` class="${name}"` : '';
+
+function cellText({ lang }: Scope, cell: Cell): string {
+  return typeof cell === 'number'
+    ? printedNumber(cell, lang)
+    : escaped(cell ?? '');
+}
+
+function smallPrint(scope: Scope, field: Field, row: Row): string {
+  const text = cellText(scope, row[field]);
+  const gap = text.includes('\n') ? '\n' : ' ';
+  return text && `<small>${scope.words.fields[field]}:${gap}${text}</small>`;
+}
+
+function tableRows(scope: Scope, columns: Column[], rows: Row[]): string {
+  const cell = (row: Row, { field, numeric, under = [] }: Column): string =>
+    `<td${classOf(numeric && 'number')}>${cellText(scope, row[field])}${under.map((each) => smallPrint(scope, each, row)).join('')}</td>`;
+  return rows
+    .map(
+      (row) =>
+        `<tr${classOf(row.look)}>${columns.map((column) => cell(row, column)).join('')}</tr>\n`,
+    )
+    .join('');
+}
+
+/** The title is part of the head, so that every printed page says what and where it is. */
+function tableStart({ words }: Scope, { title, columns }: Table): string {
+  const widths = columns.map(({ width }) => `<col style="width:${width}%">`);
+  const heads = columns.map(
+    ({ field, numeric }) =>
+      `<th scope="col"${classOf(numeric && 'number')}>${words.fields[field]}</th>`,
+  );
+  return `<table><colgroup>${widths.join('')}</colgroup><thead>
+<tr><th class="title" colspan="${columns.length}">${escaped(title)}</th></tr>
+<tr>${heads.join('')}</tr></thead><tbody>\n`;
+}
+
+function tableEnd(
+  { words }: Scope,
+  { columns }: Table,
+  isEmpty: boolean,
+): string {
+  const nothing = `<tr><td colspan="${columns.length}">${words.nothing}</td></tr>`;
+  return `${isEmpty ? nothing : ''}</tbody></table>\n`;
+}
+
+function summaryTable(scope: Scope, summary: Summary): string {
+  const { columns, rows, note } = summary;
+  return listed(
+    [
+      tableStart(scope, summary),
+      tableRows(scope, columns, rows),
+      tableEnd(scope, summary, rows.length === 0),
+      note ? `<p class="note">${note}</p>` : null,
+    ],
+    '',
+  );
+}
+
+function letterhead({
+  type,
+  from,
+  to,
+  sites,
+  actor,
+  now,
+  lang,
+  words,
+}: Scope): string {
+  const title = words.titles[type];
+  const period = `${from} – ${to}`;
+  const businesses = listed([
+    ...new Set(sites.map((site) => site.business_name)),
+  ]);
+  const facts = {
+    [words.period]: period,
+    [words.locations]: listed(
+      sites.map((site) => `${site.name} (${site.timezone})`),
+    ),
+    [words.made]: listed([localStamp(now, sites[0]), actor.user.display_name]),
+  };
+  const lines = Object.entries(facts).map(
+    ([term, fact]) => `<dt>${term}</dt><dd>${escaped(fact)}</dd>`,
+  );
+  return `<!doctype html>
+<html lang="${lang}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${title} ${period}</title>
+<style>${printStyle(`${title}, ${period}`, words.page)}</style></head><body>
+<h1>${title}</h1><p class="business">${escaped(businesses)}</p>
+<dl>${lines.join('')}</dl>
+${type === 'attendance' ? '' : `<p class="note">${words.localTimes}</p>`}\n`;
+}
+
+/** A page for the app to print as a PDF. It loads nothing and runs nothing. */
+export function htmlFormat(scope: Scope, report: Report): Format {
+  const { checkedBy, signature, fields } = scope.words;
+  return {
+    contentType: 'text/html; charset=utf-8',
+    opening: () =>
+      letterhead(scope) +
+      report
+        .summaries()
+        .map((summary) => summaryTable(scope, summary))
+        .join(''),
+    async *section(section, site) {
+      yield tableStart(scope, {
+        ...section,
+        title: `${section.title} · ${site.name}`,
+      });
+      let isEmpty = true;
+      for await (const page of section.pages(site)) {
+        isEmpty = false;
+        yield tableRows(scope, section.columns, page);
+      }
+      yield tableEnd(scope, section, isEmpty);
+    },
+    closing: `<footer><span>${checkedBy}</span><span>${signature}</span><span>${fields.date}</span></footer>\n</body></html>\n`,
+  };
+}

@@ -1,0 +1,70 @@
+import type { ReportRequest } from '@shift-staff/core/reports/schemas';
+import type { Language } from '@shift-staff/core/shared/language';
+import type { Location } from '@shift-staff/core/team/schemas';
+import type { MomentZone } from 'moment-timezone';
+import type { Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import type { Words } from './words/en';
+
+export type Field = keyof Words['fields'];
+export type Cell = string | number | null | undefined;
+
+/** One record. CSV lists its fields side by side, and print arranges them in `Column`s. */
+export type Row = Partial<Record<Field, Cell>> & {
+  /** How print sets it apart. */
+  look?: 'attention' | 'total';
+};
+
+export interface Site extends Location {
+  business_name: string;
+  zone: MomentZone;
+}
+
+/** What was asked for, by whom and when. */
+export interface Scope extends Pick<ReportRequest, 'type' | 'from' | 'to'> {
+  db: Db;
+  actor: Actor;
+  sites: [Site, ...Site[]];
+  now: number;
+  lang: Language;
+  words: Words;
+}
+
+export interface Column {
+  field: Field;
+  /** Per cent of the page. */
+  width: number;
+  /** Further fields, in small print and each behind its title. */
+  under?: Field[];
+  numeric?: boolean;
+}
+
+export interface Table {
+  title: string;
+  columns: Column[];
+}
+
+export interface Section extends Table {
+  pages(site: Site): AsyncIterable<Row[]>;
+}
+
+export interface Summary extends Table {
+  rows: Row[];
+  note?: string;
+}
+
+export interface Report {
+  /** The columns of the CSV, between the location and its time zone. */
+  fields: Field[];
+  sections: Section[];
+  /** Counted from the rows as they pass, so the two always agree. Call it after the sections. */
+  summaries(): Summary[];
+}
+
+export interface Format {
+  contentType: string;
+  /** Made last and sent first. */
+  opening(): string;
+  section(section: Section, site: Site): AsyncIterable<string>;
+  closing: string;
+}
