@@ -15,6 +15,8 @@ interface GroupProps {
   label: string;
   /** Draws the label above, as in a form. */
   showLabel?: boolean;
+  /** Less than the usual, to fit a week on one line. */
+  gap?: number;
 }
 
 interface ChipProps {
@@ -43,6 +45,7 @@ function Chip({ label, role, checked, onPress }: ChipProps): ReactElement {
 function Group({
   label,
   showLabel,
+  gap = SPACE.sm,
   role,
   children,
 }: GroupProps & {
@@ -52,7 +55,7 @@ function Group({
   return (
     <Stack gap={6}>
       {showLabel && <Text variant="label">{label}</Text>}
-      <Row role={role} aria-label={label} gap={SPACE.sm} align="stretch" wrap>
+      <Row role={role} aria-label={label} gap={gap} align="stretch" wrap>
         {children}
       </Row>
     </Stack>

@@ -1,4 +1,5 @@
 import type { PlanningRoutes } from '@/routes/planning';
+import { ChecklistFormScreen } from '@/screens/planning/checklist-form';
 import { ChecklistsScreen } from '@/screens/planning/checklists';
 import { TaskFormScreen } from '@/screens/planning/task-form';
 import type { ScreenTable } from './table';
@@ -8,6 +9,11 @@ export const planningScreens: ScreenTable<PlanningRoutes> = {
   Checklists: {
     component: ChecklistsScreen,
     path: 'checklists',
+    role: 'manager',
+  },
+  ChecklistForm: {
+    component: ChecklistFormScreen,
+    path: 'checklist-form',
     role: 'manager',
   },
 };

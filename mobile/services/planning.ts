@@ -1,0 +1,32 @@
+import type {
+  Checklist,
+  ChecklistChange,
+  Group,
+  GroupChange,
+  TaskTemplate,
+  TaskTemplateChange,
+} from '@shift-staff/core/tasks/planning-schemas';
+import type { TaskChange, TaskDetail } from '@shift-staff/core/tasks/schemas';
+import { api, getAll } from './api';
+import { recordsAt } from './records';
+
+export const groupStore = recordsAt<GroupChange, Group>('/groups');
+export const checklistStore = recordsAt<ChecklistChange, Checklist>(
+  '/checklists',
+);
+export const templateStore = recordsAt<TaskTemplateChange, TaskTemplate>(
+  '/task-templates',
+);
+export const taskStore = recordsAt<TaskChange, TaskDetail>('/tasks');
+
+export const fetchGroups = (location: string): Promise<Group[]> =>
+  getAll('/groups', { location });
+
+export const fetchChecklists = (location: string): Promise<Checklist[]> =>
+  getAll('/checklists', { location });
+
+export const fetchTemplates = (location: string): Promise<TaskTemplate[]> =>
+  getAll('/task-templates', { location });
+
+export const fetchTaskToEdit = (id: string): Promise<TaskDetail> =>
+  api.get(`/tasks/${id}`);
