@@ -3,13 +3,12 @@ import type {
   Group,
   TaskTemplate,
 } from '@shift-staff/core/tasks/planning-schemas';
-import type { TaskDetail } from '@shift-staff/core/tasks/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import {
   fetchChecklists,
   fetchGroups,
-  fetchTaskToEdit,
+  
   fetchTemplates,
 } from '@/services/planning';
 
@@ -36,11 +35,3 @@ export const useChecklists = (): UseQueryResult<Checklist[]> =>
 
 export const useTaskTemplates = (): UseQueryResult<TaskTemplate[]> =>
   usePlanningList('task-templates', fetchTemplates);
-
-export function useTaskToEdit(id: string): UseQueryResult<TaskDetail> {
-  return useQuery({
-    queryKey: ['task-to-edit', id],
-    queryFn: () => fetchTaskToEdit(id),
-    meta: { live: ['task.updated'], persist: false },
-  });
-}

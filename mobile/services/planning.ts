@@ -7,7 +7,7 @@ import type {
   TaskTemplateChange,
 } from '@shift-staff/core/tasks/planning-schemas';
 import type { TaskChange, TaskDetail } from '@shift-staff/core/tasks/schemas';
-import { api, getAll } from './api';
+import { getAll } from './api';
 import { recordsAt } from './records';
 
 export const groupStore = recordsAt<GroupChange, Group>('/groups');
@@ -27,6 +27,3 @@ export const fetchChecklists = (location: string): Promise<Checklist[]> =>
 
 export const fetchTemplates = (location: string): Promise<TaskTemplate[]> =>
   getAll('/task-templates', { location });
-
-export const fetchTaskToEdit = (id: string): Promise<TaskDetail> =>
-  api.get(`/tasks/${id}`);

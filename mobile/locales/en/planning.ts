@@ -9,7 +9,6 @@ export const planning = {
   description: 'Description',
   optional: 'Optional',
   priority: 'Priority',
-  priorities: { low: 'Low', normal: 'Normal', high: 'High' },
   assignTo: 'Assign to',
   assignee: { person: 'Person', group: 'Group', team: 'Everyone' },
   repeat: 'Repeat',

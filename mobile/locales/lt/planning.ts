@@ -9,7 +9,6 @@ export const planning = {
   description: 'Aprašymas',
   optional: 'Neprivaloma',
   priority: 'Svarba',
-  priorities: { low: 'Maža', normal: 'Įprasta', high: 'Didelė' },
   assignTo: 'Kas atliks',
   assignee: { person: 'Asmuo', group: 'Grupė', team: 'Visi' },
   repeat: 'Kartojimas',

@@ -23,8 +23,9 @@ import { DeleteButton } from '@/components/planning/DeleteButton';
 import { EditorGate } from '@/components/planning/EditorGate';
 import { SaveFoot } from '@/components/planning/SaveFoot';
 import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
-import { useTaskTemplates, useTaskToEdit } from '@/hooks/usePlanning';
+import { useTaskTemplates } from '@/hooks/usePlanning';
 import { useTaskForm } from '@/hooks/useTaskForm';
+import { useTask } from '@/hooks/useTasks';
 import type { ScreenProps } from '@/routes';
 import { templateStore } from '@/services/planning';
 
@@ -95,7 +96,7 @@ function TaskEditor({
         label={t('planning.priority')}
         options={PRIORITIES.map((value) => ({
           value,
-          label: t(`planning.priorities.${value}`),
+          label: t(`tasks.priority.${value}`),
         }))}
         value={values.priority}
         onChange={(priority) => change({ priority })}
@@ -139,7 +140,7 @@ function EditTask({
   params: Params;
 }): ReactElement {
   const title = useTranslation().t('planning.editTask');
-  const query = useTaskToEdit(id);
+  const query = useTask(id);
   const switchTo = useSwitchLocation();
   // The people, checklists and clock on offer must be those of the task's own location.
   const locationId = query.data?.location_id;
