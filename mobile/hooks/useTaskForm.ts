@@ -3,7 +3,7 @@ import type { TaskTemplate } from '@shift-staff/core/tasks/planning-schemas';
 import type { Task } from '@shift-staff/core/tasks/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/contexts/feedback';
+import { askToConfirm, showToast } from '@/contexts/feedback';
 import { i18n } from '@/services/i18n';
 import { taskStore, templateStore } from '@/services/planning';
 import {
@@ -24,7 +24,7 @@ import { useRecordSave } from './useRecordSave';
 export interface TaskForm extends Draft<TaskValues> {
   /** A task and a recurring task are different records, so one that exists stays what it is. */
   isKindFixed: boolean;
-  suggest: (draft: TaskDraft) => void;
+  suggest: (draft: TaskDraft) => Promise<void>;
   save: () => void;
   busy: boolean;
   error: unknown;
@@ -91,10 +91,20 @@ export function useTaskForm(
     ...draft,
     isKindFixed: saved !== undefined || saving.maybeSaved,
     // A suggestion lies under the edits: a second one replaces the first whole, and what was entered stays where it is silent.
-    suggest(heard) {
+    async suggest(heard) {
       const fields = suggestedBy(heard, zone);
+      const typed = draft.values.title.trim();
+      const keepsTitle =
+        fields.title !== undefined &&
+        !['', initial.title, fields.title].includes(typed) &&
+        !(await askToConfirm({
+          title: t('voice.replaceTitle'),
+          message: t('voice.replaceMessage', { typed, heard: fields.title }),
+          confirmLabel: t('voice.replace'),
+          cancelLabel: t('voice.keepMine'),
+        }));
       setSuggestion(fields);
-      draft.forget(Object.keys(fields));
+      draft.forget(Object.keys(fields).filter((name) => name !== 'title' || !keepsTitle));
     },
     save() {
       if (draft.validate()) saving.save(fieldsOf(draft.values, zone));

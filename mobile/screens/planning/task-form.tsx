@@ -7,8 +7,8 @@ import type { TaskTemplate } from '@shift-staff/core/tasks/planning-schemas';
 import type { Task } from '@shift-staff/core/tasks/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Chips,
+import { TaskDrafter } from '@/components/drafting/TaskDrafter';
+import { Chips,
   Field,
   MenuGroup,
   Note,
@@ -47,7 +47,7 @@ function TaskEditor({
   const { t } = useTranslation();
   const { location } = useWorkplace();
   const saved = task ?? template;
-  const [sentence] = useState('');
+  const [sentence, setSentence] = useState('');
   const form = useTaskForm(saved, {
     preset: {
       food_safety: Boolean(params.food_safety),
@@ -74,7 +74,8 @@ function TaskEditor({
         />
       }
     >
-      {template && <Note message={t('planning.appliesAhead')} />}
+      {!saved && <TaskDrafter sentence={sentence} onSentence={setSentence} onDraft={form.suggest} />}
+{template && <Note message={t('planning.appliesAhead')} />}
       <Field
         label={t('planning.title')}
         value={values.title}
