@@ -27,7 +27,9 @@ export interface Drafting<Result> extends DraftingControl {
 }
 
 /** Takes words, a recording or a file through to a draft, one at a time, while the form stays usable. */
-export function useDrafting<Result>(onDraft: (result: Result) => unknown): Drafting<Result> {
+export function useDrafting<Result>(
+  onDraft: (result: Result) => unknown,
+): Drafting<Result> {
   const location_id = useWorkplace().location.id;
   const startTake = useMicrophone();
   const [state, setState] = useState<DraftingState>({ stage: 'idle' });
@@ -40,7 +42,9 @@ export function useDrafting<Result>(onDraft: (result: Result) => unknown): Draft
   useEffect(() => () => running.current?.abort(), []);
 
   /** `gather` gives the last step, which a retry repeats without recording or uploading again. */
-  async function run(gather: (signal: AbortSignal) => Promise<FromText<Result>>): Promise<void> {
+  async function run(
+    gather: (signal: AbortSignal) => Promise<FromText<Result>>,
+  ): Promise<void> {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
     let retry: (() => void) | undefined;
@@ -55,7 +59,11 @@ export function useDrafting<Result>(onDraft: (result: Result) => unknown): Draft
       setState(
         signal.aborted
           ? { stage: 'idle' }
-          : { stage: 'failed', error, retry: isTransient(error) ? retry : undefined },
+          : {
+              stage: 'failed',
+              error,
+              retry: isTransient(error) ? retry : undefined,
+            },
       );
     } finally {
       running.current = null;
@@ -66,17 +74,29 @@ export function useDrafting<Result>(onDraft: (result: Result) => unknown): Draft
     void run(() => Promise.resolve(draft));
   }
 
-  async function uploaded(file: SourceFile, draft: FromUpload<Result>, signal: AbortSignal): Promise<FromText<Result>> {
+  async function uploaded(
+    file: SourceFile,
+    draft: FromUpload<Result>,
+    signal: AbortSignal,
+  ): Promise<FromText<Result>> {
     setState({ stage: 'uploading', fraction: 0 });
     const key = await uploadPatiently(file, {
       location_id,
       signal,
-      onProgress: (fraction) => setState(fraction === null ? { stage: 'waiting' } : { stage: 'uploading', fraction }),
+      onProgress: (fraction) =>
+        setState(
+          fraction === null
+            ? { stage: 'waiting' }
+            : { stage: 'uploading', fraction },
+        ),
     });
     return (signal) => draft(key, signal);
   }
 
-  function recorded({ stop, file }: Take, signal: AbortSignal): Promise<string> {
+  function recorded(
+    { stop, file }: Take,
+    signal: AbortSignal,
+  ): Promise<string> {
     if (signal.aborted) stop();
     signal.addEventListener('abort', stop);
     setState({ stage: 'recording', stop });
@@ -89,7 +109,8 @@ export function useDrafting<Result>(onDraft: (result: Result) => unknown): Draft
     cancel: () => running.current?.abort(),
     fail: (error) => setState({ stage: 'failed', error }),
     fromText,
-    fromFile: (file, draft) => void run((signal) => uploaded(file, draft, signal)),
+    fromFile: (file, draft) =>
+      void run((signal) => uploaded(file, draft, signal)),
     fromVoice: (draft) =>
       void run(async (signal) => {
         const uri = await recorded(await startTake(), signal);

@@ -1,5 +1,8 @@
 import type { AskReply } from '@shift-staff/core/ai/schemas';
-import type { Procedure, ProcedureSummary } from '@shift-staff/core/handbook/schemas';
+import type {
+  Procedure,
+  ProcedureSummary,
+} from '@shift-staff/core/handbook/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
@@ -19,7 +22,8 @@ export function useProcedures(search: string): PagedQuery<ProcedureSummary> {
   }, [search]);
   return usePagedQuery({
     queryKey: ['procedures', location, q],
-    fetchPage: (cursor) => fetchProcedures({ location, q: q || undefined, cursor }),
+    fetchPage: (cursor) =>
+      fetchProcedures({ location, q: q || undefined, cursor }),
     meta: { live: ['procedure.updated'], persist: q === '' },
   });
 }
@@ -38,7 +42,10 @@ export interface AskedQuestion {
 }
 
 /** Asks once: an answer on screen does not change under the reader. */
-export function useAnswer({ id, question }: AskedQuestion): UseQueryResult<AskReply> {
+export function useAnswer({
+  id,
+  question,
+}: AskedQuestion): UseQueryResult<AskReply> {
   const location_id = useWorkplace().location.id;
   return useQuery({
     queryKey: ['answer', location_id, id],

@@ -8,7 +8,6 @@ import { useWorkplace } from '@/contexts/WorkplaceContext';
 import {
   fetchChecklists,
   fetchGroups,
-  
   fetchTemplates,
 } from '@/services/planning';
 

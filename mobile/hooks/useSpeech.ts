@@ -22,6 +22,7 @@ export function useSpeech(purpose: Transcription['purpose']): Speech {
   return {
     isOff: understood.length === 0,
     advice: language === own ? undefined : t(`voice.speakIn.${language}`),
-    wordsIn: async (key, signal) => (await transcribe({ location_id, key, language, purpose }, signal)).text,
+    wordsIn: async (key, signal) =>
+      (await transcribe({ location_id, key, language, purpose }, signal)).text,
   };
 }

@@ -104,7 +104,9 @@ export function useTaskForm(
           cancelLabel: t('voice.keepMine'),
         }));
       setSuggestion(fields);
-      draft.forget(Object.keys(fields).filter((name) => name !== 'title' || !keepsTitle));
+      draft.forget(
+        Object.keys(fields).filter((name) => name !== 'title' || !keepsTitle),
+      );
     },
     save() {
       if (draft.validate()) saving.save(fieldsOf(draft.values, zone));

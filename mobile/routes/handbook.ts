@@ -1,3 +1,6 @@
-import type { PlanningRoutes } from './planning';
-
-export type HandbookRoutes = PlanningRoutes;
+export type HandbookRoutes = {
+  Procedure: { id: string };
+  /** Without an id, a new procedure. */
+  ProcedureForm: { id: string } | undefined;
+  Ask: { question: string } | undefined;
+};

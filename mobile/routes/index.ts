@@ -5,6 +5,7 @@ import type { HandbookRoutes } from './handbook';
 import type { HoursRoutes } from './hours';
 import type { NoticesRoutes } from './notices';
 import type { PeopleRoutes } from './people';
+import type { PlanningRoutes } from './planning';
 import type { ReportsRoutes } from './reports';
 import type { SettingsRoutes } from './settings';
 import type { SetupRoutes } from './setup';
@@ -20,6 +21,7 @@ export type TabRoutes = {
 
 export type FeatureRoutes = SetupRoutes &
   TasksRoutes &
+  PlanningRoutes &
   NoticesRoutes &
   HoursRoutes &
   PeopleRoutes &

@@ -31,11 +31,23 @@ const route =
     }
   };
 
-export const transcribe = route<Transcription, Transcript>('transcribe', 'draft_failed');
-export const draftTask = route<TaskSentence, TaskDraft>('draft-task', 'draft_failed');
-export const draftProcedure = route<ProcedureMaterial, ProcedureDraft>('draft-procedure', 'draft_failed');
+export const transcribe = route<Transcription, Transcript>(
+  'transcribe',
+  'draft_failed',
+);
+export const draftTask = route<TaskSentence, TaskDraft>(
+  'draft-task',
+  'draft_failed',
+);
+export const draftProcedure = route<ProcedureMaterial, ProcedureDraft>(
+  'draft-procedure',
+  'draft_failed',
+);
 export const askHandbook = route<Question, AskReply>('ask', 'ai_unavailable');
-export const translate = route<TranslationRequest, Translation>('translate', 'ai_unavailable');
+export const translate = route<TranslationRequest, Translation>(
+  'translate',
+  'ai_unavailable',
+);
 
 export function fetchCapabilities(location: string): Promise<AiCapabilities> {
   return api.get('/ai/capabilities', { location });

@@ -18,9 +18,13 @@ export interface PickedDocument {
 
 /** Null if the person closed the picker. */
 export async function pickDocument(): Promise<PickedDocument | null> {
-  const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPES, base64: false });
+  const { assets } = await getDocumentAsync({
+    type: DOCUMENT_TYPES,
+    base64: false,
+  });
   const [file] = assets ?? [];
   if (!file) return null;
-  if ((file.size ?? 0) > MEDIA_MAX_BYTES.document) throw new ApiError('document_too_large');
+  if ((file.size ?? 0) > MEDIA_MAX_BYTES.document)
+    throw new ApiError('document_too_large');
   return { uri: file.uri, name: file.name.replace(/\.\w+$/, '') };
 }

@@ -11,9 +11,13 @@ import { recordsAt } from './records';
 
 export type ProcedureFields = ProcedureChange & { source?: ProcedureSource };
 
-export const procedureStore = recordsAt<ProcedureFields, Procedure>('/procedures');
+export const procedureStore = recordsAt<ProcedureFields, Procedure>(
+  '/procedures',
+);
 
-export function fetchProcedures(query: Partial<ProcedureQuery>): Promise<Page<ProcedureSummary>> {
+export function fetchProcedures(
+  query: Partial<ProcedureQuery>,
+): Promise<Page<ProcedureSummary>> {
   return api.get('/procedures', query);
 }
 

@@ -9,7 +9,11 @@ export function AskBar(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Card style={styles.bar}>
-      <QuestionBox onAsk={(question) => navigation.navigate('Ask', question ? { question } : undefined)} />
+      <QuestionBox
+        onAsk={(question) =>
+          navigation.navigate('Ask', question ? { question } : undefined)
+        }
+      />
     </Card>
   );
 }

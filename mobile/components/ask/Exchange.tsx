@@ -3,13 +3,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProcedureText } from '@/components/handbook/ProcedureText';
-import { Button, Card, Note, Row, Spinner, Stack, Text } from '@/components/kit';
+import {
+  Button,
+  Card,
+  Note,
+  Row,
+  Spinner,
+  Stack,
+  Text,
+} from '@/components/kit';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAnswer, type AskedQuestion } from '@/hooks/useHandbook';
 import { errorText } from '@/services/i18n';
 import { RADIUS, SPACE, themed } from '@/theme';
 
-function Citations({ label, procedures }: { label: string; procedures: Citation[] }): ReactElement {
+function Citations({
+  label,
+  procedures,
+}: {
+  label: string;
+  procedures: Citation[];
+}): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -43,7 +57,9 @@ function Answer({ reply }: { reply: AskReply }): ReactElement {
     <Card stripe="grey">
       <Text variant="strong">{t('ask.notCovered')}</Text>
       <Text variant="secondary">{t('ask.notCoveredAdvice')}</Text>
-      {reply.near?.length ? <Citations label={t('ask.near')} procedures={reply.near} /> : null}
+      {reply.near?.length ? (
+        <Citations label={t('ask.near')} procedures={reply.near} />
+      ) : null}
     </Card>
   );
 }

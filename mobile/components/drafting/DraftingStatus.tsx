@@ -3,14 +3,28 @@ import { SECOND_MS } from '@shift-staff/core/shared/time';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Icon, Note, Row, Spinner, Stack, Text } from '@/components/kit';
+import {
+  Button,
+  Icon,
+  Note,
+  Row,
+  Spinner,
+  Stack,
+  Text,
+} from '@/components/kit';
 import type { DraftingControl } from '@/hooks/useDrafting';
 import { hasCode } from '@/services/apiError';
 import { errorText } from '@/services/i18n';
 import { CAN_OPEN_SETTINGS, openAppSettings } from '@/services/systemSettings';
 import { SPACE } from '@/theme';
 
-function Recording({ stop, cancel }: { stop: () => void; cancel: () => void }): ReactElement {
+function Recording({
+  stop,
+  cancel,
+}: {
+  stop: () => void;
+  cancel: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
@@ -29,17 +43,35 @@ function Recording({ stop, cancel }: { stop: () => void; cancel: () => void }): 
         </Text>
       </Row>
       <Row>
-        <Button grow variant="secondary" label={t('common.cancel')} onPress={cancel} />
-        <Button grow variant="danger" icon="square" label={t('voice.stop')} onPress={stop} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={cancel}
+        />
+        <Button
+          grow
+          variant="danger"
+          icon="square"
+          label={t('voice.stop')}
+          onPress={stop}
+        />
       </Row>
     </Stack>
   );
 }
 
-function Failure({ error, retry }: { error: unknown; retry?: () => void }): ReactElement {
+function Failure({
+  error,
+  retry,
+}: {
+  error: unknown;
+  retry?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const isDenied = hasCode(error, 'microphone_denied');
-  if (isDenied && !CAN_OPEN_SETTINGS) return <Note tone="danger" message={t('voice.deniedInBrowser')} />;
+  if (isDenied && !CAN_OPEN_SETTINGS)
+    return <Note tone="danger" message={t('voice.deniedInBrowser')} />;
   const action = isDenied
     ? { label: t('common.openSettings'), onPress: openAppSettings }
     : retry && { label: t('common.retry'), onPress: retry };
@@ -52,7 +84,10 @@ interface Props {
   drafted: string;
 }
 
-export function DraftingStatus({ drafting: { state, cancel }, drafted }: Props): ReactElement | null {
+export function DraftingStatus({
+  drafting: { state, cancel },
+  drafted,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   switch (state.stage) {
     case 'idle':
@@ -67,7 +102,12 @@ export function DraftingStatus({ drafting: { state, cancel }, drafted }: Props):
       return (
         <Row>
           <Spinner silent />
-          <Text variant="secondary" color="body" role="status" style={styles.grow}>
+          <Text
+            variant="secondary"
+            color="body"
+            role="status"
+            style={styles.grow}
+          >
             {t(`voice.stages.${state.stage}`, {
               percent: 'fraction' in state && Math.round(100 * state.fraction),
             })}

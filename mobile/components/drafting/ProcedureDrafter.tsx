@@ -14,7 +14,11 @@ import { DraftingStatus } from './DraftingStatus';
 
 export type SourcedDraft = ProcedureDraft & { source: ProcedureSource };
 
-export function ProcedureDrafter({ drafting }: { drafting: Drafting<SourcedDraft> }): ReactElement {
+export function ProcedureDrafter({
+  drafting,
+}: {
+  drafting: Drafting<SourcedDraft>;
+}): ReactElement {
   const { t } = useTranslation();
   const location_id = useWorkplace().location.id;
   const speech = useSpeech('procedure');
@@ -22,16 +26,22 @@ export function ProcedureDrafter({ drafting }: { drafting: Drafting<SourcedDraft
   const record = (): void =>
     drafting.fromVoice(async (key, signal) => {
       const text = await speech.wordsIn(key, signal);
-      return { ...(await draftProcedure({ location_id, text }, signal)), source: 'voice' };
+      return {
+        ...(await draftProcedure({ location_id, text }, signal)),
+        source: 'voice',
+      };
     });
 
   async function upload(): Promise<void> {
     const file = await pickDocument();
     if (!file) return;
-    drafting.fromFile({ uri: file.uri, kind: 'document' }, async (key, signal) => {
-      const draft = await draftProcedure({ location_id, key }, signal);
-      return { ...draft, title: draft.title || file.name, source: 'upload' };
-    });
+    drafting.fromFile(
+      { uri: file.uri, kind: 'document' },
+      async (key, signal) => {
+        const draft = await draftProcedure({ location_id, key }, signal);
+        return { ...draft, title: draft.title || file.name, source: 'upload' };
+      },
+    );
   }
 
   return (
@@ -40,7 +50,13 @@ export function ProcedureDrafter({ drafting }: { drafting: Drafting<SourcedDraft
       {!drafting.isBusy && (
         <Row wrap gap={SPACE.sm}>
           {!speech.isOff && (
-            <Button variant="secondary" icon="mic" label={t('handbook.voiceNote')} style={styles.way} onPress={record} />
+            <Button
+              variant="secondary"
+              icon="mic"
+              label={t('handbook.voiceNote')}
+              style={styles.way}
+              onPress={record}
+            />
           )}
           <Button
             variant="secondary"
@@ -52,7 +68,9 @@ export function ProcedureDrafter({ drafting }: { drafting: Drafting<SourcedDraft
         </Row>
       )}
       <Text variant="caption">
-        {speech.isOff ? `${t('handbook.fileLimits')} ${t('voice.off')}` : `${t('handbook.fileLimits')} ${speech.advice ?? t('handbook.voiceLimit')}`}
+        {speech.isOff
+          ? `${t('handbook.fileLimits')} ${t('voice.off')}`
+          : `${t('handbook.fileLimits')} ${speech.advice ?? t('handbook.voiceLimit')}`}
       </Text>
       <DraftingStatus drafting={drafting} drafted={t('handbook.drafted')} />
     </Card>

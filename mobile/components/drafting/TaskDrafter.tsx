@@ -2,7 +2,7 @@ import { TASK_SENTENCE_MAX_LENGTH } from '@shift-staff/core/ai/limits';
 import type { TaskDraft } from '@shift-staff/core/ai/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Field, IconButton,  Text } from '@/components/kit';
+import { Button, Card, Field, IconButton, Text } from '@/components/kit';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useDrafting } from '@/hooks/useDrafting';
 import { useSpeech } from '@/hooks/useSpeech';
@@ -14,10 +14,13 @@ interface Props {
   sentence: string;
   onSentence: (sentence: string) => void;
   onDraft: (draft: TaskDraft) => unknown;
-  
 }
 
-export function TaskDrafter({ sentence, onSentence, onDraft }: Props): ReactElement {
+export function TaskDrafter({
+  sentence,
+  onSentence,
+  onDraft,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const location_id = useWorkplace().location.id;
   const speech = useSpeech('task');
@@ -29,32 +32,45 @@ export function TaskDrafter({ sentence, onSentence, onDraft }: Props): ReactElem
       onSentence(text);
       return draftTask({ location_id, text }, signal);
     });
-  const fillIn = (): void => drafting.fromText((signal) => draftTask({ location_id, text: sentence }, signal));
+  const fillIn = (): void =>
+    drafting.fromText((signal) =>
+      draftTask({ location_id, text: sentence }, signal),
+    );
 
   return (
     <Card stripe="green">
-      
-          <Field
-            multiline
-            lines={2}
-            label={t(speech.isOff ? 'voice.typeIt' : 'voice.sayIt')}
-            placeholder={t('voice.example')}
-            value={sentence}
-            maxLength={TASK_SENTENCE_MAX_LENGTH}
-            readOnly={drafting.isBusy}
-            onChangeText={onSentence}
-            trailing={
-              !speech.isOff && (
-                <IconButton filled icon="mic" label={t('voice.recordTask')} disabled={drafting.isBusy} onPress={record} />
-              )
-            }
-          />
-        
+      <Field
+        multiline
+        lines={2}
+        label={t(speech.isOff ? 'voice.typeIt' : 'voice.sayIt')}
+        placeholder={t('voice.example')}
+        value={sentence}
+        maxLength={TASK_SENTENCE_MAX_LENGTH}
+        readOnly={drafting.isBusy}
+        onChangeText={onSentence}
+        trailing={
+          !speech.isOff && (
+            <IconButton
+              filled
+              icon="mic"
+              label={t('voice.recordTask')}
+              disabled={drafting.isBusy}
+              onPress={record}
+            />
+          )
+        }
+      />
+
       {speech.isOff && <Text variant="caption">{t('voice.off')}</Text>}
       {speech.advice && <Text variant="caption">{speech.advice}</Text>}
       <DraftingStatus drafting={drafting} drafted={t('voice.taskDrafted')} />
       {sentence.trim() !== '' && !drafting.isBusy && (
-        <Button variant="secondary" icon="corner-right-down" label={t('voice.fillIn')} onPress={fillIn} />
+        <Button
+          variant="secondary"
+          icon="corner-right-down"
+          label={t('voice.fillIn')}
+          onPress={fillIn}
+        />
       )}
     </Card>
   );

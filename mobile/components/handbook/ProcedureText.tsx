@@ -21,7 +21,11 @@ function Line({ block }: { block: Block }): ReactElement {
   return (
     <Row align="flex-start" style={block.nested && styles.nested}>
       <View style={[styles.marker, block.kind === 'step' && styles.number]}>
-        <Text variant="label" color="info" aria-hidden={block.kind === 'bullet'}>
+        <Text
+          variant="label"
+          color="info"
+          aria-hidden={block.kind === 'bullet'}
+        >
           {block.kind === 'step' ? block.number : '•'}
         </Text>
       </View>
@@ -30,7 +34,11 @@ function Line({ block }: { block: Block }): ReactElement {
   );
 }
 
-export function ProcedureText({ markdown }: { markdown: string }): ReactElement {
+export function ProcedureText({
+  markdown,
+}: {
+  markdown: string;
+}): ReactElement {
   return (
     <Stack>
       {toBlocks(markdown).map((block, index) => (
@@ -43,6 +51,11 @@ export function ProcedureText({ markdown }: { markdown: string }): ReactElement 
 const useStyles = themed((colors) => ({
   text: { lineHeight: 26 },
   nested: { marginLeft: SPACE.section },
-  marker: { minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center' },
+  marker: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   number: { borderRadius: RADIUS.round, backgroundColor: colors.infoWash },
 }));

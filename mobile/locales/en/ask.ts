@@ -5,7 +5,8 @@ export const ask = {
   again: 'Ask again',
   length: '{{length}} of {{max}} characters',
   introTitle: 'Ask in your own words',
-  intro: 'Answers come only from the {{location}} handbook, and name the procedure they are from.',
+  intro:
+    'Answers come only from the {{location}} handbook, and name the procedure they are from.',
   try: 'Try asking',
   samples: {
     closing: 'How do I close up?',

@@ -2,7 +2,8 @@ export const handbook = {
   search: 'Search the handbook',
   noMatch: 'Try another word, or ask it as a question.',
   emptyTitle: 'The handbook is empty',
-  emptyForManager: 'Type a procedure, record a voice note or upload a document that you already have.',
+  emptyForManager:
+    'Type a procedure, record a voice note or upload a document that you already have.',
   emptyForStaff: 'Procedures appear here once a manager publishes them.',
   procedure: 'Procedure',
   updated: 'Updated {{date}}',
@@ -20,8 +21,10 @@ export const handbook = {
   voiceLimit: 'Voice notes up to a minute each.',
   drafted: 'Check the draft. Nothing is saved until you publish.',
   steps: 'Steps',
-  stepsExample: '1. Switch off the coffee machine\n2. Wipe the counters\n3. Lock the back door',
-  stepsHint: 'Start a line with “1.” for a step, “-” for a point or “#” for a heading.',
+  stepsExample:
+    '1. Switch off the coffee machine\n2. Wipe the counters\n3. Lock the back door',
+  stepsHint:
+    'Start a line with “1.” for a step, “-” for a point or “#” for a heading.',
   tooLong: 'This is too long. Characters over the limit: {{excess}}.',
   publish: 'Publish',
   publishMine: 'Publish my version',
@@ -30,17 +33,21 @@ export const handbook = {
   unpublished: 'Unpublished',
   unpublishedNote: 'Only managers see this, and Ask doesn’t use it.',
   unpublishTitle: 'Unpublish this procedure?',
-  unpublishMessage: 'Staff will no longer see it. You can publish it again at any time.',
+  unpublishMessage:
+    'Staff will no longer see it. You can publish it again at any time.',
   errors: {
-    procedure_changed: 'Someone else changed this procedure while you were editing. Publishing yours replaces their changes.',
+    procedure_changed:
+      'Someone else changed this procedure while you were editing. Publishing yours replaces their changes.',
     translation_off: 'Translation is not set up on this server.',
-    document_too_large: 'The file is larger than 10 MB. Split it or save a smaller copy.',
+    document_too_large:
+      'The file is larger than 10 MB. Split it or save a smaller copy.',
     document_no_text: 'The file has no text. A scan can’t be converted.',
     document_password: 'The file has a password. Save a copy without it.',
     document_old_word: 'This is an old .doc file. Save it as DOCX.',
     document_not_utf8: 'The text is not UTF-8. Save it as UTF-8 and try again.',
     document_unpacks_too_large: 'The file unpacks to far too much data.',
-    document_too_long: 'That is too much text for one procedure. Split the file.',
+    document_too_long:
+      'That is too much text for one procedure. Split the file.',
     document_too_slow: 'The file takes too long to read. Split it.',
     document_unreadable: 'The file is damaged, or isn’t a PDF, DOCX or TXT.',
   },

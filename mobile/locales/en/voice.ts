@@ -16,18 +16,21 @@ export const voice = {
   stages: {
     starting: 'Opening the microphone…',
     uploading: 'Uploading… {{percent}}%',
-    waiting: 'Couldn’t upload yet. The file is kept, and we keep trying while this screen is open.',
+    waiting:
+      'Couldn’t upload yet. The file is kept, and we keep trying while this screen is open.',
     drafting: 'Drafting…',
   },
   replaceTitle: 'Replace your title?',
   replaceMessage: 'You wrote “{{typed}}”. The draft suggests “{{heard}}”.',
   replace: 'Replace',
   keepMine: 'Keep mine',
-  deniedInBrowser: 'The microphone is blocked or missing. Allow it in this site’s settings, beside the address bar.',
+  deniedInBrowser:
+    'The microphone is blocked or missing. Allow it in this site’s settings, beside the address bar.',
   errors: {
     draft_failed: "Couldn't draft, fill in manually",
     microphone_denied: 'Allow the microphone in Settings to record.',
-    microphone_failed: 'Couldn’t record. Another app may be using the microphone.',
+    microphone_failed:
+      'Couldn’t record. Another app may be using the microphone.',
     speech_off: 'Speech in this language is not set up on this server.',
     nothing_heard: 'No words were heard. Record again, closer to the phone.',
     recording_too_long: 'A recording can last at most 60 seconds.',

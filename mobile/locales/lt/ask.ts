@@ -5,7 +5,8 @@ export const ask = {
   again: 'Klausti vėl',
   length: '{{length}} iš {{max}} simbolių',
   introTitle: 'Klauskite savais žodžiais',
-  intro: 'Atsakoma tik pagal padalinio „{{location}}“ žinyną ir nurodoma, iš kurios instrukcijos.',
+  intro:
+    'Atsakoma tik pagal padalinio „{{location}}“ žinyną ir nurodoma, iš kurios instrukcijos.',
   try: 'Pavyzdžiui',
   samples: {
     closing: 'Kaip uždaryti po darbo?',

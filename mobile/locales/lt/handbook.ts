@@ -2,7 +2,8 @@ export const handbook = {
   search: 'Ieškoti žinyne',
   noMatch: 'Pabandykite kitą žodį arba užduokite klausimą.',
   emptyTitle: 'Žinynas tuščias',
-  emptyForManager: 'Parašykite instrukciją, įrašykite ją balsu arba įkelkite jau turimą dokumentą.',
+  emptyForManager:
+    'Parašykite instrukciją, įrašykite ją balsu arba įkelkite jau turimą dokumentą.',
   emptyForStaff: 'Instrukcijos čia atsiras, kai jas paskelbs vadovas.',
   procedure: 'Instrukcija',
   updated: 'Atnaujinta {{date}}',
@@ -20,7 +21,8 @@ export const handbook = {
   voiceLimit: 'Vienas balso įrašas – iki minutės.',
   drafted: 'Patikrinkite juodraštį. Kol nepaskelbsite, niekas neišsaugoma.',
   steps: 'Žingsniai',
-  stepsExample: '1. Išjunkite kavos aparatą\n2. Nuvalykite stalviršius\n3. Užrakinkite galines duris',
+  stepsExample:
+    '1. Išjunkite kavos aparatą\n2. Nuvalykite stalviršius\n3. Užrakinkite galines duris',
   stepsHint: 'Žingsnį pradėkite „1.“, punktą – „-“, antraštę – „#“.',
   tooLong: 'Tekstas per ilgas. Simbolių per daug: {{excess}}.',
   publish: 'Paskelbti',
@@ -28,17 +30,24 @@ export const handbook = {
   published: 'Paskelbta',
   unpublish: 'Paslėpti',
   unpublished: 'Paslėpta',
-  unpublishedNote: 'Šią instrukciją mato tik vadovai, atsakymams ji nenaudojama.',
+  unpublishedNote:
+    'Šią instrukciją mato tik vadovai, atsakymams ji nenaudojama.',
   unpublishTitle: 'Paslėpti šią instrukciją?',
-  unpublishMessage: 'Darbuotojai jos nebematys. Bet kada galėsite paskelbti vėl.',
+  unpublishMessage:
+    'Darbuotojai jos nebematys. Bet kada galėsite paskelbti vėl.',
   errors: {
-    procedure_changed: 'Kol redagavote, šią instrukciją pakeitė kitas žmogus. Paskelbus jūsų versiją, jo pakeitimai bus perrašyti.',
+    procedure_changed:
+      'Kol redagavote, šią instrukciją pakeitė kitas žmogus. Paskelbus jūsų versiją, jo pakeitimai bus perrašyti.',
     translation_off: 'Šiame serveryje vertimas neįjungtas.',
-    document_too_large: 'Failas didesnis nei 10 MB. Padalykite jį arba išsaugokite mažesnę kopiją.',
-    document_no_text: 'Faile nėra teksto. Nuskenuoto dokumento perskaityti negalima.',
-    document_password: 'Failas apsaugotas slaptažodžiu. Išsaugokite kopiją be jo.',
+    document_too_large:
+      'Failas didesnis nei 10 MB. Padalykite jį arba išsaugokite mažesnę kopiją.',
+    document_no_text:
+      'Faile nėra teksto. Nuskenuoto dokumento perskaityti negalima.',
+    document_password:
+      'Failas apsaugotas slaptažodžiu. Išsaugokite kopiją be jo.',
     document_old_word: 'Tai senas .doc failas. Išsaugokite jį DOCX formatu.',
-    document_not_utf8: 'Teksto koduotė ne UTF-8. Išsaugokite jį UTF-8 koduote ir bandykite dar kartą.',
+    document_not_utf8:
+      'Teksto koduotė ne UTF-8. Išsaugokite jį UTF-8 koduote ir bandykite dar kartą.',
     document_unpacks_too_large: 'Išskleistas failas gerokai per didelis.',
     document_too_long: 'Vienai instrukcijai teksto per daug. Padalykite failą.',
     document_too_slow: 'Failo skaitymas trunka per ilgai. Padalykite jį.',

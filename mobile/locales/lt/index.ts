@@ -9,6 +9,7 @@ import { hours } from './hours';
 import { notices } from './notices';
 import { outbox } from './outbox';
 import { people } from './people';
+import { planning } from './planning';
 import { reports } from './reports';
 import { settings } from './settings';
 import { setup } from './setup';
@@ -23,6 +24,7 @@ export const lt = withErrorTable({
   clock,
   team,
   tasks,
+  planning,
   outbox,
   notices,
   hours,

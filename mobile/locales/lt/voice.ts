@@ -16,18 +16,22 @@ export const voice = {
   stages: {
     starting: 'Įjungiamas mikrofonas…',
     uploading: 'Įkeliama… {{percent}} %',
-    waiting: 'Įkelti dar nepavyko. Failas išsaugotas; bandysime, kol šis langas atidarytas.',
+    waiting:
+      'Įkelti dar nepavyko. Failas išsaugotas; bandysime, kol šis langas atidarytas.',
     drafting: 'Rengiamas juodraštis…',
   },
   replaceTitle: 'Pakeisti jūsų pavadinimą?',
   replaceMessage: 'Parašėte „{{typed}}“. Juodraštyje siūloma „{{heard}}“.',
   replace: 'Pakeisti',
   keepMine: 'Palikti mano',
-  deniedInBrowser: 'Mikrofonas užblokuotas arba jo nėra. Leiskite jį naudoti svetainės nustatymuose šalia adreso juostos.',
+  deniedInBrowser:
+    'Mikrofonas užblokuotas arba jo nėra. Leiskite jį naudoti svetainės nustatymuose šalia adreso juostos.',
   errors: {
     draft_failed: 'Nepavyko parengti juodraščio, užpildykite ranka',
-    microphone_denied: 'Norėdami įrašyti, nustatymuose leiskite naudoti mikrofoną.',
-    microphone_failed: 'Įrašyti nepavyko. Gal mikrofoną naudoja kita programėlė.',
+    microphone_denied:
+      'Norėdami įrašyti, nustatymuose leiskite naudoti mikrofoną.',
+    microphone_failed:
+      'Įrašyti nepavyko. Gal mikrofoną naudoja kita programėlė.',
     speech_off: 'Šiame serveryje šios kalbos atpažinimas neįjungtas.',
     nothing_heard: 'Žodžių nesigirdėjo. Įrašykite dar kartą, arčiau telefono.',
     recording_too_long: 'Įrašas gali trukti iki 60 sekundžių.',

@@ -1,7 +1,15 @@
 import type { HandbookRoutes } from '@/routes/handbook';
-import { planningScreens } from './planning';
+import { AskScreen } from '@/screens/handbook/ask';
+import { ProcedureScreen } from '@/screens/handbook/procedure';
+import { ProcedureFormScreen } from '@/screens/handbook/procedure-form';
 import type { ScreenTable } from './table';
 
 export const handbookScreens: ScreenTable<HandbookRoutes> = {
-  ...planningScreens,
+  Procedure: { component: ProcedureScreen, path: 'handbook/:id' },
+  ProcedureForm: {
+    component: ProcedureFormScreen,
+    path: 'procedure-form',
+    role: 'manager',
+  },
+  Ask: { component: AskScreen, path: 'ask' },
 };

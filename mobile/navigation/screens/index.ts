@@ -4,6 +4,7 @@ import { handbookScreens } from './handbook';
 import { hoursScreens } from './hours';
 import { noticesScreens } from './notices';
 import { peopleScreens } from './people';
+import { planningScreens } from './planning';
 import { reportsScreens } from './reports';
 import { settingsScreens } from './settings';
 import { setupScreens } from './setup';
@@ -13,6 +14,7 @@ import type { ScreenTable } from './table';
 export const SCREENS: ScreenTable<FeatureRoutes> = {
   ...setupScreens,
   ...tasksScreens,
+  ...planningScreens,
   ...noticesScreens,
   ...hoursScreens,
   ...peopleScreens,

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Exchange } from '@/components/ask/Exchange';
 import { QuestionBox } from '@/components/ask/QuestionBox';
-import { EmptyState, MenuGroup, MenuRow, PageHeader, Screen } from '@/components/kit';
+import {
+  EmptyState,
+  MenuGroup,
+  MenuRow,
+  PageHeader,
+  Screen,
+} from '@/components/kit';
 import { CONTENT, SCROLLING } from '@/components/kit/Screen';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import type { AskedQuestion } from '@/hooks/useHandbook';
@@ -27,14 +33,26 @@ export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
   const ask = (text: string): void => setAsked([...asked, ...toAsk(text)]);
 
   return (
-    <Screen scroll={false} header={<PageHeader title={t('ask.title')} />} foot={<QuestionBox onAsk={ask} />}>
+    <Screen
+      scroll={false}
+      header={<PageHeader title={t('ask.title')} />}
+      foot={<QuestionBox onAsk={ask} />}
+    >
       <ScrollView {...SCROLLING} ref={scroller} contentContainerStyle={CONTENT}>
         {asked.length === 0 && (
           <>
-            <EmptyState icon="book-open" title={t('ask.introTitle')} message={t('ask.intro', { location: location.name })} />
+            <EmptyState
+              icon="book-open"
+              title={t('ask.introTitle')}
+              message={t('ask.intro', { location: location.name })}
+            />
             <MenuGroup label={t('ask.try')}>
               {SAMPLES.map((name) => t(`ask.samples.${name}`)).map((sample) => (
-                <MenuRow key={sample} title={sample} onPress={() => ask(sample)} />
+                <MenuRow
+                  key={sample}
+                  title={sample}
+                  onPress={() => ask(sample)}
+                />
               ))}
             </MenuGroup>
           </>
@@ -44,7 +62,8 @@ export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
             key={each.id}
             // A long answer is read from its top, so the newest question is brought into view.
             onLayout={({ nativeEvent: { layout } }) => {
-              if (each === asked.at(-1)) scroller.current?.scrollTo({ y: layout.y - SPACE.md });
+              if (each === asked.at(-1))
+                scroller.current?.scrollTo({ y: layout.y - SPACE.md });
             }}
           >
             <Exchange asked={each} />

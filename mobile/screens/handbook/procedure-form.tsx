@@ -1,8 +1,18 @@
-import { PROCEDURE_BODY_MAX_LENGTH, PROCEDURE_TITLE_MAX_LENGTH } from '@shift-staff/core/handbook/limits';
-import type { Procedure, ProcedureSource, ProcedureText } from '@shift-staff/core/handbook/schemas';
+import {
+  PROCEDURE_BODY_MAX_LENGTH,
+  PROCEDURE_TITLE_MAX_LENGTH,
+} from '@shift-staff/core/handbook/limits';
+import type {
+  Procedure,
+  ProcedureSource,
+  ProcedureText,
+} from '@shift-staff/core/handbook/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProcedureDrafter, type SourcedDraft } from '@/components/drafting/ProcedureDrafter';
+import {
+  ProcedureDrafter,
+  type SourcedDraft,
+} from '@/components/drafting/ProcedureDrafter';
 import { Field, PageHeader, Screen } from '@/components/kit';
 import { EditorGate } from '@/components/planning/EditorGate';
 import { SaveFoot } from '@/components/planning/SaveFoot';
@@ -18,32 +28,49 @@ import { hasCode } from '@/services/apiError';
 import { procedureStore, type ProcedureFields } from '@/services/handbook';
 import { i18n } from '@/services/i18n';
 
-function check({ title, body_markdown: body }: ProcedureText): Problems<ProcedureText> {
+function check({
+  title,
+  body_markdown: body,
+}: ProcedureText): Problems<ProcedureText> {
   const excess = body.length - PROCEDURE_BODY_MAX_LENGTH;
   return {
     title: !title.trim() && i18n.t('common.required'),
-    body_markdown: body.trim() ? excess > 0 && i18n.t('handbook.tooLong', { excess }) : i18n.t('common.required'),
+    body_markdown: body.trim()
+      ? excess > 0 && i18n.t('handbook.tooLong', { excess })
+      : i18n.t('common.required'),
   };
 }
 
-function ProcedureEditor({ title, saved }: { title: string; saved?: Procedure }): ReactElement {
+function ProcedureEditor({
+  title,
+  saved,
+}: {
+  title: string;
+  saved?: Procedure;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const text = { title: saved?.title ?? '', body_markdown: saved?.body_markdown ?? '' };
+  const text = {
+    title: saved?.title ?? '',
+    body_markdown: saved?.body_markdown ?? '',
+  };
   const draft = useDraft(text, check);
   const { values } = draft;
   const [source, setSource] = useState<ProcedureSource>('typed');
 
   // The revision on screen when editing began; the server refuses to overwrite a later one unasked.
   const [revision, setRevision] = useState(saved?.revision);
-  if (!draft.hasChanges && revision !== saved?.revision) setRevision(saved?.revision);
+  if (!draft.hasChanges && revision !== saved?.revision)
+    setRevision(saved?.revision);
 
   // A draft is added below what is there, so nothing typed is lost and a long procedure can be spoken in parts.
   const drafting = useDrafting((made: SourcedDraft) => {
     const written = values.body_markdown.trimEnd();
     if (!written) setSource(made.source);
     draft.change({
-      title: values.title.trim() ? values.title : made.title.slice(0, PROCEDURE_TITLE_MAX_LENGTH),
+      title: values.title.trim()
+        ? values.title
+        : made.title.slice(0, PROCEDURE_TITLE_MAX_LENGTH),
       body_markdown: `${written}\n\n${made.body_markdown}`.trimStart(),
     });
   });
@@ -64,7 +91,9 @@ function ProcedureEditor({ title, saved }: { title: string; saved?: Procedure })
 
   function publish(): void {
     if (!draft.validate()) return;
-    const origin = saved ? { revision: isContested ? undefined : revision } : { source };
+    const origin = saved
+      ? { revision: isContested ? undefined : revision }
+      : { source };
     saving.save({ ...values, ...origin, state: 'published' });
   }
 
@@ -113,8 +142,14 @@ function EditProcedure({ id }: { id: string }): ReactElement {
   );
 }
 
-export function ProcedureFormScreen({ route }: ScreenProps<'ProcedureForm'>): ReactElement {
+export function ProcedureFormScreen({
+  route,
+}: ScreenProps<'ProcedureForm'>): ReactElement {
   const { t } = useTranslation();
   const id = route.params?.id;
-  return id ? <EditProcedure id={id} /> : <ProcedureEditor title={t('handbook.newProcedure')} />;
+  return id ? (
+    <EditProcedure id={id} />
+  ) : (
+    <ProcedureEditor title={t('handbook.newProcedure')} />
+  );
 }

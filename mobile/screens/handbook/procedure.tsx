@@ -3,7 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProcedureText } from '@/components/handbook/ProcedureText';
 import { TranslateButton } from '@/components/handbook/TranslateButton';
-import { Button, Card, EmptyState, Loaded, Note, PageHeader, Row, Screen, Stack, Text } from '@/components/kit';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Loaded,
+  Note,
+  PageHeader,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '@/components/kit';
 import { askToConfirm, showToast } from '@/contexts/feedback';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,18 +27,33 @@ import { hasCode } from '@/services/apiError';
 import { procedureStore } from '@/services/handbook';
 import { SPACE } from '@/theme';
 
-function Reader({ title, body_markdown, state, updated_at }: Procedure): ReactElement {
+function Reader({
+  title,
+  body_markdown,
+  state,
+  updated_at,
+}: Procedure): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const translation = useContentTranslation([title, body_markdown]);
   return (
     <>
-      {state === 'draft' && <Note tone="warning" icon="eye-off" message={t('handbook.unpublishedNote')} />}
+      {state === 'draft' && (
+        <Note
+          tone="warning"
+          icon="eye-off"
+          message={t('handbook.unpublishedNote')}
+        />
+      )}
       <Stack gap={SPACE.xs}>
         <Text variant="title" role="heading" aria-level={2}>
           {translation.show(title)}
         </Text>
-        <Text variant="secondary">{t('handbook.updated', { date: format.date(format.dateOf(updated_at)) })}</Text>
+        <Text variant="secondary">
+          {t('handbook.updated', {
+            date: format.date(format.dateOf(updated_at)),
+          })}
+        </Text>
         <TranslateButton translation={translation} />
       </Stack>
       <Card>
@@ -43,7 +69,9 @@ function ManagerActions({ id, state }: Procedure): ReactElement {
   const isPublished = state === 'published';
   const publishing = useWrite({
     async send() {
-      await procedureStore.change(id, { state: isPublished ? 'draft' : 'published' });
+      await procedureStore.change(id, {
+        state: isPublished ? 'draft' : 'published',
+      });
       showToast(t(isPublished ? 'handbook.unpublished' : 'handbook.published'));
     },
     causes: ['procedure.updated'],
@@ -61,13 +89,27 @@ function ManagerActions({ id, state }: Procedure): ReactElement {
 
   return (
     <Row>
-      <Button grow variant="secondary" icon="edit-2" label={t('common.edit')} onPress={() => navigation.navigate('ProcedureForm', { id })} />
-      <Button grow variant={isPublished ? 'secondary' : 'primary'} label={label} busy={publishing.isPending} onPress={toggle} />
+      <Button
+        grow
+        variant="secondary"
+        icon="edit-2"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('ProcedureForm', { id })}
+      />
+      <Button
+        grow
+        variant={isPublished ? 'secondary' : 'primary'}
+        label={label}
+        busy={publishing.isPending}
+        onPress={toggle}
+      />
     </Row>
   );
 }
 
-export function ProcedureScreen({ route }: ScreenProps<'Procedure'>): ReactElement {
+export function ProcedureScreen({
+  route,
+}: ScreenProps<'Procedure'>): ReactElement {
   const { t } = useTranslation();
   const { isManager } = useWorkplace();
   const query = useProcedure(route.params.id);
@@ -76,13 +118,21 @@ export function ProcedureScreen({ route }: ScreenProps<'Procedure'>): ReactEleme
   return (
     <Screen
       header={<PageHeader title={t('handbook.procedure')} />}
-      foot={isManager && !isGone && query.data && <ManagerActions {...query.data} />}
+      foot={
+        isManager && !isGone && query.data && <ManagerActions {...query.data} />
+      }
       onRefresh={query.refetch}
     >
       {isGone ? (
-        <EmptyState icon="eye-off" title={t('handbook.goneTitle')} message={t('handbook.goneMessage')} />
+        <EmptyState
+          icon="eye-off"
+          title={t('handbook.goneTitle')}
+          message={t('handbook.goneMessage')}
+        />
       ) : (
-        <Loaded query={query}>{(procedure) => <Reader {...procedure} />}</Loaded>
+        <Loaded query={query}>
+          {(procedure) => <Reader {...procedure} />}
+        </Loaded>
       )}
     </Screen>
   );

@@ -8,7 +8,8 @@ import type { Task } from '@shift-staff/core/tasks/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TaskDrafter } from '@/components/drafting/TaskDrafter';
-import { Chips,
+import {
+  Chips,
   Field,
   MenuGroup,
   Note,
@@ -74,8 +75,14 @@ function TaskEditor({
         />
       }
     >
-      {!saved && <TaskDrafter sentence={sentence} onSentence={setSentence} onDraft={form.suggest} />}
-{template && <Note message={t('planning.appliesAhead')} />}
+      {!saved && (
+        <TaskDrafter
+          sentence={sentence}
+          onSentence={setSentence}
+          onDraft={form.suggest}
+        />
+      )}
+      {template && <Note message={t('planning.appliesAhead')} />}
       <Field
         label={t('planning.title')}
         value={values.title}
