@@ -58,7 +58,13 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
-jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  useAudioRecorder: jest.fn(),
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => {
   const granted = async () => ({ granted: true, canAskAgain: true });
   const subscription = () => ({ remove: jest.fn() });
