@@ -1,0 +1,179 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Audio from 'expo-audio';
+import { getDocumentAsync } from 'expo-document-picker';
+import { AppState, Linking } from 'react-native';
+import { openApp, pass, tom } from '@/testing/app';
+import { noNetwork, refusal, silence, type Call, type Handlers } from '@/testing/fakeServer';
+
+/** File sizes by address. */
+const mockDisk = new Map<string, number>();
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string;
+    constructor(...parts: any[]) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    get exists() {
+      return mockDisk.has(this.uri);
+    }
+    get size() {
+      return mockDisk.get(this.uri);
+    }
+    create() {}
+    delete() {
+      mockDisk.delete(this.uri);
+    }
+    move(to: Entry) {
+      mockDisk.set(to.uri, this.size!);
+      this.delete();
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents' } };
+});
+
+const recorder = {
+  uri: 'file:///cache/take.m4a',
+  prepareToRecordAsync: jest.fn(),
+  record: jest.fn(),
+  stop: jest.fn(async () => void mockDisk.set(recorder.uri, 90_000)),
+};
+const HEARD = 'clean the fryer by six pm high priority';
+
+async function press(name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]!);
+  await pass();
+}
+
+async function openForm(form: 'task' | 'procedure', handlers: Handlers = {}) {
+  const none = () => ({ items: [], next: null });
+  const calls = await openApp({
+    'GET /me': () => tom('manager'),
+    'GET /procedures': none,
+    'GET /tasks': none,
+    'GET /ai/capabilities': () => ({ speech_languages: ['en'] }),
+    'POST /media': () => ({ key: 'the-key' }),
+    'POST /ai/transcribe': () => ({ text: HEARD }),
+    'POST /ai/draft-task': () => ({ title: 'Clean the fryer', priority: 'high', due_at: '2027-02-08T16:00:00.000Z', assignee_type: null, assignee_id: null }),
+    'POST /ai/draft-procedure': () => ({ title: '', body_markdown: '1. Lock up' }),
+    ...handlers,
+  });
+  fireEvent.press(screen.getByLabelText(form === 'task' ? /^Tasks/ : /^Handbook/));
+  await pass();
+  await press(`New ${form}`);
+  return (route: string) => calls.filter((call) => call.route === route);
+}
+
+const fileIn = ({ body }: Call) => body.getParts()[0].uri;
+
+function pick(name: string, size: number) {
+  const uri = `file:///cache/${name}`;
+  mockDisk.set(uri, size);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri, name, size, lastModified: 0 }] });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockDisk.clear();
+  globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+  jest.mocked(Audio.useAudioRecorder).mockReturnValue(recorder as any);
+  jest.mocked(Audio.getRecordingPermissionsAsync).mockResolvedValue({ granted: false } as any);
+  jest.mocked(Audio.requestRecordingPermissionsAsync).mockResolvedValue({ granted: true } as any);
+});
+
+test('a recording ends at 60 s, is kept through failed uploads, and only fills the form', async () => {
+  let isOnline = false;
+  const sent = await openForm('task', {
+    'POST /media': () => (isOnline ? { key: 'the-key' } : Promise.reject(noNetwork())),
+  });
+  await press('Record the task');
+  const mode = jest.mocked(Audio.setAudioModeAsync).mock;
+  expect(mode.calls).toEqual([[{ allowsRecording: true, playsInSilentMode: true }]]);
+  expect(mode.invocationCallOrder[0]).toBeLessThan(recorder.prepareToRecordAsync.mock.invocationCallOrder[0]!);
+  await pass(59_000);
+  expect(recorder.stop).not.toHaveBeenCalled();
+  await pass(1000);
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+  expect(mode.lastCall).toEqual([{ allowsRecording: false }]);
+  expect(screen.getByText(/The file is kept/)).toBeOnTheScreen();
+  const [kept] = mockDisk.keys();
+  expect(kept).toMatch(/^file:\/\/\/documents\//);
+
+  await pass(1000);
+  isOnline = true;
+  await pass(2000);
+  const uploads = sent('POST /media');
+  expect(uploads.map(fileIn)).toEqual([kept, kept, kept]);
+  expect(new Set(uploads.map(({ params }) => params.id)).size).toBe(1);
+  expect(mockDisk.size).toBe(0);
+  expect(screen.getByDisplayValue(HEARD)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Clean the fryer');
+  expect(screen.getByRole('radio', { name: 'High' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Person: Choose' })).toBeOnTheScreen();
+  expect(sent('POST /tasks')).toEqual([]);
+});
+
+test('leaving the app ends a recording, and a server that never answers can be tried again without a new one', async () => {
+  const transcribe = jest.fn(() => ({ text: HEARD })).mockImplementationOnce(silence as any);
+  const sent = await openForm('task', { 'POST /ai/transcribe': transcribe });
+  await press('Record the task');
+  const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  act(() => onChange('background'));
+  await pass();
+  expect(screen.getByText('Drafting…')).toBeOnTheScreen();
+  await pass(65_000);
+  expect(screen.getByText("Couldn't draft, fill in manually")).toBeOnTheScreen();
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]!);
+  await pass();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Clean the fryer');
+  expect(sent('POST /media')).toHaveLength(1);
+});
+
+test('a refused microphone leads to Settings, and a cancelled recording is never sent', async () => {
+  jest.mocked(Audio.requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false } as any);
+  const sent = await openForm('task');
+  await press('Record the task');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(recorder.record).not.toHaveBeenCalled();
+
+  await press('Record the task');
+  await press('Cancel');
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+  expect(sent('POST /media')).toEqual([]);
+  expect(mockDisk.size).toBe(0);
+});
+
+test('a document is refused over 10 MB before upload; a draft goes below what was typed', async () => {
+  const sent = await openForm('procedure', {
+    'POST /procedures': () => Promise.reject(refusal(503, 'unavailable')),
+  });
+  pick('Manual.pdf', 10 * 2 ** 20 + 1);
+  await press('Upload file');
+  expect(screen.getByText(/larger than 10 MB/)).toBeOnTheScreen();
+  expect(sent('POST /media')).toEqual([]);
+
+  fireEvent.changeText(screen.getByLabelText('Steps'), 'Every night:');
+  pick('Closing up.docx', 10 * 2 ** 20);
+  await press('Upload file');
+  expect(sent('POST /media')).toMatchObject([{ params: { kind: 'document' } }]);
+  expect(sent('POST /ai/draft-procedure')).toMatchObject([{ body: { key: 'the-key' } }]);
+  expect(sent('POST /procedures')).toEqual([]);
+
+  await press('Publish');
+  expect(screen.getByText(/server is unavailable/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Closing up');
+  expect(screen.getByLabelText('Steps')).toHaveDisplayValue('Every night:\n\n1. Lock up', { normalizer: (text) => text });
+});
+
+test('a voice note becomes a procedure that is marked as spoken', async () => {
+  const sent = await openForm('procedure');
+  await press('Voice note');
+  await press('Stop');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Closing');
+  await press('Publish');
+  expect(sent('POST /ai/transcribe')).toMatchObject([{ body: { purpose: 'procedure', language: 'en' } }]);
+  expect(sent('POST /procedures')).toMatchObject([{ body: { title: 'Closing', body_markdown: '1. Lock up', source: 'voice', state: 'published' } }]);
+});
