@@ -1,15 +1,28 @@
 import type { Page } from '@playwright/test';
 import { startModelServer } from '../server/src/features/ai/testing/model-server';
-import { compoundFile, pdfFile } from '../server/src/features/ai/testing/documents';
+import {
+  compoundFile,
+  pdfFile,
+} from '../server/src/features/ai/testing/documents';
 import { startTestServer } from '../server/src/testing/test-server';
-import { button, expect, expectAccessible, field, newCafe, shown, test } from './support/test';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  newCafe,
+  shown,
+  test,
+} from './support/test';
 
 const CLOSING = {
   title: 'Closing the café',
-  body_markdown: '1. Switch off the coffee machine\n2. Put the cash in the safe\n3. Lock the back door',
+  body_markdown:
+    '1. Switch off the coffee machine\n2. Put the cash in the safe\n3. Lock the back door',
 };
 
-const sentenceBox = (page: Page) => page.getByRole('textbox', { name: /in a sentence/ });
+const sentenceBox = (page: Page) =>
+  page.getByRole('textbox', { name: /in a sentence/ });
 
 async function ask(page: Page, question: string) {
   await field(page, 'Ask the handbook').fill(question);
@@ -19,12 +32,20 @@ async function ask(page: Page, question: string) {
 async function upload(page: Page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Upload file').click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  await (
+    await chooser
+  ).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 
-test('check 8: Ask answers from the handbook, and says when it is not covered', async ({ server, open }) => {
+test('check 8: Ask answers from the handbook, and says when it is not covered', async ({
+  server,
+  open,
+}) => {
   const { manager, staff, location } = await newCafe(server);
-  const { id } = await manager.post('/procedures', { ...CLOSING, location_id: location.id });
+  const { id } = await manager.post('/procedures', {
+    ...CLOSING,
+    location_id: location.id,
+  });
   const page = await open(staff);
 
   await ask(page, 'What is the VAT rate?');
@@ -34,7 +55,9 @@ test('check 8: Ask answers from the handbook, and says when it is not covered', 
   await expectAccessible(page);
 
   await button(page, CLOSING.title).click();
-  await expect(page.getByRole('heading', { name: CLOSING.title })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: CLOSING.title }),
+  ).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(0);
   await button(page, 'Translate').click();
   await expect(shown(page, 'Translation is not set up')).toBeVisible();
@@ -44,12 +67,19 @@ test('check 8: Ask answers from the handbook, and says when it is not covered', 
   await expect(shown(page, 'No longer in the handbook')).toBeVisible();
 });
 
-test('a document becomes a draft that is stored on Publish, then found, edited and unpublished', async ({ server, open }) => {
+test('a document becomes a draft that is stored on Publish, then found, edited and unpublished', async ({
+  server,
+  open,
+}) => {
   const { manager, owner, staff, location } = await newCafe(server);
   const list = `/procedures?location=${location.id}`;
   const page = await open(manager, { path: 'handbook' });
   const uploads: string[] = [];
-  await page.route('**/media?*', (route) => (uploads.push(route.request().url()) === 2 ? route.abort() : route.continue()));
+  await page.route('**/media?*', (route) =>
+    uploads.push(route.request().url()) === 2
+      ? route.abort()
+      : route.continue(),
+  );
 
   await button(page, 'New procedure').first().click();
   await upload(page, 'huge.pdf', Buffer.alloc(10 * 2 ** 20 + 1));
@@ -58,9 +88,20 @@ test('a document becomes a draft that is stored on Publish, then found, edited a
   await upload(page, 'old.doc', compoundFile('WordDocument'));
   await expect(shown(page, 'Save it as DOCX')).toBeVisible();
 
-  await upload(page, 'grinder.pdf', await pdfFile((pdf) => pdf.text('Malūnėlio valymas').text('1. Unplug the grinder').text('2. Brush the burrs')));
+  await upload(
+    page,
+    'grinder.pdf',
+    await pdfFile((pdf) =>
+      pdf
+        .text('Malūnėlio valymas')
+        .text('1. Unplug the grinder')
+        .text('2. Brush the burrs'),
+    ),
+  );
   await expect(field(page, 'Title')).toHaveValue('Malūnėlio valymas');
-  await expect(field(page, 'Steps')).toHaveValue('1. Unplug the grinder\n2. Brush the burrs');
+  await expect(field(page, 'Steps')).toHaveValue(
+    '1. Unplug the grinder\n2. Brush the burrs',
+  );
   expect(uploads.slice(1)).toEqual([uploads[1], uploads[1]]);
   expect(await manager.all(list)).toEqual([]);
   await expectAccessible(page);
@@ -82,18 +123,28 @@ test('a document becomes a draft that is stored on Publish, then found, edited a
   await field(page, 'Steps').fill('1. Unplug it\n2. Vacuum the burrs');
   await owner.patch(`/procedures/${id}`, { body_markdown: 'Ask Ona.' });
   await button(page, 'Publish').click();
-  await expect(shown(page, 'Someone else changed this procedure')).toBeVisible();
+  await expect(
+    shown(page, 'Someone else changed this procedure'),
+  ).toBeVisible();
   await button(page, 'Publish my version').click();
   await expect(button(page, 'Unpublish')).toBeVisible();
-  expect((await staff.get(`/procedures/${id}`)).body_markdown).toContain('Vacuum the burrs');
+  expect((await staff.get(`/procedures/${id}`)).body_markdown).toContain(
+    'Vacuum the burrs',
+  );
 
   await button(page, 'Unpublish').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Unpublish' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Unpublish' })
+    .click();
   await expect(shown(page, 'Only managers see this')).toBeVisible();
   expect(await staff.all(list)).toEqual([]);
 });
 
-test('a typed sentence fills only what it says, and asks before replacing a title', async ({ server, open }) => {
+test('a typed sentence fills only what it says, and asks before replacing a title', async ({
+  server,
+  open,
+}) => {
   const { manager } = await newCafe(server);
   const page = await open(manager, { path: 'task-form' });
   async function fillIn(sentence: string) {
@@ -111,7 +162,9 @@ test('a typed sentence fills only what it says, and asks before replacing a titl
   await expect(field(page, 'Title')).toHaveValue('Napkins');
 });
 
-test('a language model translates, and once it is dead the forms still work', async ({ open }) => {
+test('a language model translates, and once it is dead the forms still work', async ({
+  open,
+}) => {
   const model = await startModelServer();
   const server = await startTestServer({ env: { AI_CHAT_URL: model.url } });
   try {

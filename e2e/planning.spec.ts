@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, field, goToTab, newCafe, shown, test, vilnius } from './support/test';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goToTab,
+  newCafe,
+  shown,
+  test,
+  vilnius,
+} from './support/test';
 
 const radio = (page: Page, name: string) => page.getByRole('radio', { name });
 
@@ -8,7 +18,10 @@ async function choose(page: Page, select: string, option: string) {
   await page.getByRole('dialog').getByRole('radio', { name: option }).click();
 }
 
-test('a manager makes a group, a checklist and a weekly task that appears on Monday', async ({ server, open }) => {
+test('a manager makes a group, a checklist and a weekly task that appears on Monday', async ({
+  server,
+  open,
+}) => {
   const { manager, staff, location } = await newCafe(server);
   const list = (path: string) => manager.all(`${path}?location=${location.id}`);
   const page = await open(manager, { path: 'team' });
@@ -27,7 +40,9 @@ test('a manager makes a group, a checklist and a weekly task that appears on Mon
   await button(page, /^Checklists/).click();
   await button(page, 'New checklist').first().click();
   await field(page, 'Checklist name').fill('Fryer');
-  await field(page, 'Step 1').fill('1. Scrub the baskets\r\n\r\n2. Drain oil\r\n3. Sing');
+  await field(page, 'Step 1').fill(
+    '1. Scrub the baskets\r\n\r\n2. Drain oil\r\n3. Sing',
+  );
   await button(page, 'Move step 2 up').click();
   await field(page, 'Step 1').fill('Drain the oil');
   await button(page, 'Delete step 3').click();
@@ -81,7 +96,9 @@ test('a manager makes a group, a checklist and a weekly task that appears on Mon
   ]);
 
   await manager.patch(`/memberships/${staff.membership.id}`, { active: false });
-  await expect(shown(page, '1 recurring task has nobody to do it')).toBeVisible();
+  await expect(
+    shown(page, '1 recurring task has nobody to do it'),
+  ).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Deep clean/).click();
   await expect(shown(page, 'Nobody active is assigned')).toBeVisible();
@@ -101,13 +118,20 @@ test('a manager makes a group, a checklist and a weekly task that appears on Mon
   await expect(shown(page, 'No recurring tasks yet')).toBeVisible();
 });
 
-test('a task is due on the location’s clock, survives a lost reply as one, and can be reassigned', async ({ server, open }) => {
+test('a task is due on the location’s clock, survives a lost reply as one, and can be reassigned', async ({
+  server,
+  open,
+}) => {
   const { manager, owner, staff, location } = await newCafe(server);
   const tasks = () => manager.all(`/tasks?location=${location.id}&filter=team`);
   const page = await open(manager, { path: 'task-form' });
 
   await button(page, 'Send').click();
-  for (const error of ['Say what needs doing.', 'Choose who does it.', 'Choose a time.'])
+  for (const error of [
+    'Say what needs doing.',
+    'Choose who does it.',
+    'Choose a time.',
+  ])
     await expect(shown(page, error)).toBeVisible();
   await field(page, 'Title').fill('Clean the frier');
   await field(page, 'Description').fill('New oil is on the bottom shelf.');
@@ -157,6 +181,10 @@ test('a task is due on the location’s clock, survives a lost reply as one, and
   await button(page, 'Save').click();
   await expect(shown(page, /^Saved$/)).toBeVisible();
   expect(await tasks()).toMatchObject([
-    { assignee_type: 'team', due_at: '2027-03-28T15:00:00.000Z', priority: 'low' },
+    {
+      assignee_type: 'team',
+      due_at: '2027-03-28T15:00:00.000Z',
+      priority: 'low',
+    },
   ]);
 });

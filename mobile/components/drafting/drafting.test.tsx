@@ -3,7 +3,12 @@ import * as Audio from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AppState, Linking } from 'react-native';
 import { openApp, pass, tom } from '@/testing/app';
-import { noNetwork, refusal, silence, type Call, type Handlers } from '@/testing/fakeServer';
+import {
+  noNetwork,
+  refusal,
+  silence,
+  type Handlers,
+} from '@/testing/fakeServer';
 
 /** File sizes by address. */
 const mockDisk = new Map<string, number>();
@@ -30,7 +35,11 @@ jest.mock('expo-file-system', () => {
       this.delete();
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents' } };
+  return {
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: 'file:///documents' },
+  };
 });
 
 const recorder = {
@@ -51,51 +60,77 @@ async function openForm(form: 'task' | 'procedure', handlers: Handlers = {}) {
   const calls = await openApp({
     'GET /me': () => tom('manager'),
     'GET /procedures': none,
-    'GET /tasks': none,
+    'GET /task-templates': none,
     'GET /ai/capabilities': () => ({ speech_languages: ['en'] }),
     'POST /media': () => ({ key: 'the-key' }),
     'POST /ai/transcribe': () => ({ text: HEARD }),
-    'POST /ai/draft-task': () => ({ title: 'Clean the fryer', priority: 'high', due_at: '2027-02-08T16:00:00.000Z', assignee_type: null, assignee_id: null }),
-    'POST /ai/draft-procedure': () => ({ title: '', body_markdown: '1. Lock up' }),
+    'POST /ai/draft-task': () => ({
+      title: 'Clean the fryer',
+      priority: 'high',
+      due_at: '2027-02-08T16:00:00.000Z',
+      assignee_type: null,
+      assignee_id: null,
+    }),
+    'POST /ai/draft-procedure': () => ({
+      title: '',
+      body_markdown: '1. Lock up',
+    }),
     ...handlers,
   });
-  fireEvent.press(screen.getByLabelText(form === 'task' ? /^Tasks/ : /^Handbook/));
+  fireEvent.press(
+    screen.getByLabelText(form === 'task' ? /^More/ : /^Handbook/),
+  );
   await pass();
-  await press(`New ${form}`);
+  if (form === 'task') {
+    await press(/^Checklists/);
+    fireEvent.press(screen.getByRole('radio', { name: 'Recurring tasks' }));
+  }
+  await press(form === 'task' ? 'New recurring task' : 'New procedure');
   return (route: string) => calls.filter((call) => call.route === route);
 }
 
-const fileIn = ({ body }: Call) => body.getParts()[0].uri;
+const appended = jest.spyOn(FormData.prototype, 'append');
 
 function pick(name: string, size: number) {
   const uri = `file:///cache/${name}`;
   mockDisk.set(uri, size);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri, name, size, lastModified: 0 }] });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name, size, lastModified: 0 }],
+  });
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
   mockDisk.clear();
-  globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
   jest.mocked(Audio.useAudioRecorder).mockReturnValue(recorder as any);
-  jest.mocked(Audio.getRecordingPermissionsAsync).mockResolvedValue({ granted: false } as any);
-  jest.mocked(Audio.requestRecordingPermissionsAsync).mockResolvedValue({ granted: true } as any);
+  jest
+    .mocked(Audio.getRecordingPermissionsAsync)
+    .mockResolvedValue({ granted: false } as any);
+  jest
+    .mocked(Audio.requestRecordingPermissionsAsync)
+    .mockResolvedValue({ granted: true } as any);
 });
 
 test('a recording ends at 60 s, is kept through failed uploads, and only fills the form', async () => {
   let isOnline = false;
   const sent = await openForm('task', {
-    'POST /media': () => (isOnline ? { key: 'the-key' } : Promise.reject(noNetwork())),
+    'POST /media': () =>
+      isOnline ? { key: 'the-key' } : Promise.reject(noNetwork()),
   });
   await press('Record the task');
   const mode = jest.mocked(Audio.setAudioModeAsync).mock;
-  expect(mode.calls).toEqual([[{ allowsRecording: true, playsInSilentMode: true }]]);
-  expect(mode.invocationCallOrder[0]).toBeLessThan(recorder.prepareToRecordAsync.mock.invocationCallOrder[0]!);
+  expect(mode.calls).toEqual([
+    [{ allowsRecording: true, playsInSilentMode: true }],
+  ]);
+  expect(mode.invocationCallOrder[0]).toBeLessThan(
+    recorder.prepareToRecordAsync.mock.invocationCallOrder[0]!,
+  );
   await pass(59_000);
   expect(recorder.stop).not.toHaveBeenCalled();
   await pass(1000);
   expect(recorder.stop).toHaveBeenCalledTimes(1);
-  expect(mode.lastCall).toEqual([{ allowsRecording: false }]);
+  expect(mode.calls.at(-1)).toEqual([{ allowsRecording: false }]);
   expect(screen.getByText(/The file is kept/)).toBeOnTheScreen();
   const [kept] = mockDisk.keys();
   expect(kept).toMatch(/^file:\/\/\/documents\//);
@@ -104,18 +139,24 @@ test('a recording ends at 60 s, is kept through failed uploads, and only fills t
   isOnline = true;
   await pass(2000);
   const uploads = sent('POST /media');
-  expect(uploads.map(fileIn)).toEqual([kept, kept, kept]);
+  expect(appended.mock.calls).toMatchObject(
+    Array(3).fill(['file', { uri: kept }]),
+  );
   expect(new Set(uploads.map(({ params }) => params.id)).size).toBe(1);
   expect(mockDisk.size).toBe(0);
   expect(screen.getByDisplayValue(HEARD)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Clean the fryer');
   expect(screen.getByRole('radio', { name: 'High' })).toBeChecked();
-  expect(screen.getByRole('button', { name: 'Person: Choose' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Person: Choose' }),
+  ).toBeOnTheScreen();
   expect(sent('POST /tasks')).toEqual([]);
 });
 
 test('leaving the app ends a recording, and a server that never answers can be tried again without a new one', async () => {
-  const transcribe = jest.fn(() => ({ text: HEARD })).mockImplementationOnce(silence as any);
+  const transcribe = jest
+    .fn(() => ({ text: HEARD }))
+    .mockImplementationOnce(silence as any);
   const sent = await openForm('task', { 'POST /ai/transcribe': transcribe });
   await press('Record the task');
   const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
@@ -123,7 +164,9 @@ test('leaving the app ends a recording, and a server that never answers can be t
   await pass();
   expect(screen.getByText('Drafting…')).toBeOnTheScreen();
   await pass(65_000);
-  expect(screen.getByText("Couldn't draft, fill in manually")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Couldn't draft, fill in manually"),
+  ).toBeOnTheScreen();
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]!);
   await pass();
@@ -132,7 +175,9 @@ test('leaving the app ends a recording, and a server that never answers can be t
 });
 
 test('a refused microphone leads to Settings, and a cancelled recording is never sent', async () => {
-  jest.mocked(Audio.requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false } as any);
+  jest
+    .mocked(Audio.requestRecordingPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as any);
   const sent = await openForm('task');
   await press('Record the task');
   await press('Open settings');
@@ -159,13 +204,18 @@ test('a document is refused over 10 MB before upload; a draft goes below what wa
   pick('Closing up.docx', 10 * 2 ** 20);
   await press('Upload file');
   expect(sent('POST /media')).toMatchObject([{ params: { kind: 'document' } }]);
-  expect(sent('POST /ai/draft-procedure')).toMatchObject([{ body: { key: 'the-key' } }]);
+  expect(sent('POST /ai/draft-procedure')).toMatchObject([
+    { body: { key: 'the-key' } },
+  ]);
   expect(sent('POST /procedures')).toEqual([]);
 
   await press('Publish');
   expect(screen.getByText(/server is unavailable/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Closing up');
-  expect(screen.getByLabelText('Steps')).toHaveDisplayValue('Every night:\n\n1. Lock up', { normalizer: (text) => text });
+  expect(screen.getByLabelText('Steps')).toHaveDisplayValue(
+    'Every night:\n\n1. Lock up',
+    { normalizer: (text) => text },
+  );
 });
 
 test('a voice note becomes a procedure that is marked as spoken', async () => {
@@ -174,6 +224,17 @@ test('a voice note becomes a procedure that is marked as spoken', async () => {
   await press('Stop');
   fireEvent.changeText(screen.getByLabelText('Title'), 'Closing');
   await press('Publish');
-  expect(sent('POST /ai/transcribe')).toMatchObject([{ body: { purpose: 'procedure', language: 'en' } }]);
-  expect(sent('POST /procedures')).toMatchObject([{ body: { title: 'Closing', body_markdown: '1. Lock up', source: 'voice', state: 'published' } }]);
+  expect(sent('POST /ai/transcribe')).toMatchObject([
+    { body: { purpose: 'procedure', language: 'en' } },
+  ]);
+  expect(sent('POST /procedures')).toMatchObject([
+    {
+      body: {
+        title: 'Closing',
+        body_markdown: '1. Lock up',
+        source: 'voice',
+        state: 'published',
+      },
+    },
+  ]);
 });
