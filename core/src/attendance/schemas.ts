@@ -25,6 +25,7 @@ export const shift = z.object({
   minutes: z.int().nullable(),
   state: shiftState,
   flags: z.array(shiftFlag),
+  needs_review: z.boolean(),
   in_distance_m: z.number().nullable(),
   in_accuracy_m: z.number().nullable(),
   out_distance_m: z.number().nullable(),

@@ -4,16 +4,21 @@ import { toIso } from '@shift-staff/core/shared/time';
 import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { statement } from '../../platform/database/query';
-import { shifts } from '../../platform/database/tables/attendance';
+import {
+  shiftCorrections,
+  shifts,
+} from '../../platform/database/tables/attendance';
 import type { Services } from '../../platform/feature';
 import { publish } from '../../platform/live/events';
 import { shiftAnnouncements } from './shift-events';
+import { noticeFlag } from './shift-notices';
 
 /** The real end is unknown, so the shift has no minutes until someone corrects it. */
 async function closeUnfinished(
   tx: Db,
   which: SQL,
   flag: ShiftFlag,
+  now: number,
 ): Promise<void> {
   const closed = await tx
     .update(shifts)
@@ -28,6 +33,7 @@ async function closeUnfinished(
     tx,
     closed.flatMap((shift) => shiftAnnouncements('shift.closed', shift)),
   );
+  for (const shift of closed) await noticeFlag(tx, shift, flag, now);
 }
 
 const anyForgotten = statement(
@@ -43,17 +49,40 @@ export async function closeForgottenShifts({
   const cutoff = toIso(clock.now() - AUTO_CLOSE_MS);
   if ((await anyForgotten(db, [cutoff])).length === 0) return;
   await db.transaction((tx) =>
-    closeUnfinished(tx, lt(shifts.started_at, cutoff), 'auto_closed'),
+    closeUnfinished(
+      tx,
+      lt(shifts.started_at, cutoff),
+      'auto_closed',
+      clock.now(),
+    ),
   );
 }
 
-export function closeShiftsOfDeactivated(
+export async function closeShiftsOfDeactivated(
   tx: Db,
   membershipIds: string[],
+  now: number,
 ): Promise<void> {
-  return closeUnfinished(
+  await closeUnfinished(
     tx,
     inArray(shifts.membership_id, membershipIds),
     'deactivated',
+    now,
+  );
+}
+
+/** An open shift whose person has said when it ended, and waits for a manager to agree. */
+export const isSaidToBeOver = sql`(${shifts.state} = 'open' and exists (
+  select from ${shiftCorrections} request
+  where request.shift_id = ${shifts.id} and request.state = 'pending'
+    and (request.ended_at is not null or request.kind = 'void')
+))`;
+
+export function closeWithoutEnd(
+  { db, clock }: Services,
+  shiftId: string,
+): Promise<void> {
+  return db.transaction((tx) =>
+    closeUnfinished(tx, eq(shifts.id, shiftId), 'auto_closed', clock.now()),
   );
 }

@@ -22,7 +22,7 @@ export const openShift = statement(
 
 /** $8 is the shift, $9 its start, $10 its minutes and $11 new flags. No row: it has changed. */
 export const closeShift = statement<
-  Pick<Shift, 'flags' | 'in_distance_m' | 'in_accuracy_m'>
+  Pick<Shift, 'flags' | 'needs_review' | 'in_distance_m' | 'in_accuracy_m'>
 >(
   'close_shift',
   `with shift as (
@@ -30,12 +30,12 @@ export const closeShift = statement<
      set state = 'closed', out_event_id = $1, ended_at = $2, minutes = $10,
          flags = flags || $11::text[], needs_review = needs_review or $11 <> '{}'
      where id = $8 and state = 'open' and started_at = $9
-     returning membership_id, in_event_id, flags
+     returning membership_id, in_event_id, flags, needs_review
    ), event as (
      insert into clock_events (id, at, lat, lng, accuracy_m, distance_m, type, membership_id)
      select $1, $2, $3, $4, $5, $6, 'out', membership_id from shift
    )
-   select flags, distance_m as in_distance_m, accuracy_m as in_accuracy_m,
+   select flags, needs_review, distance_m as in_distance_m, accuracy_m as in_accuracy_m,
           pg_notify('${EVENT_CHANNEL}', $7)
    from shift left join clock_events on clock_events.id = in_event_id`,
 );

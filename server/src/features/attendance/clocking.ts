@@ -11,7 +11,7 @@ import {
   minutesBetween,
 } from '@shift-staff/core/attendance/shift-time';
 import { toIso, toMs } from '@shift-staff/core/shared/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import {
   requireRole,
@@ -25,9 +25,14 @@ import { locations } from '../../platform/database/tables/team';
 import type { Services } from '../../platform/feature';
 import { eventPayload } from '../../platform/live/events';
 import { Refusal } from '../../platform/refusal';
-import { closeForgottenShifts } from './auto-close';
+import {
+  closeForgottenShifts,
+  closeWithoutEnd,
+  isSaidToBeOver,
+} from './auto-close';
 import { closeShift, openShift } from './clock-statements';
 import { shiftAnnouncements } from './shift-events';
+import { noticeFlag } from './shift-notices';
 import { findShifts } from './shift-queries';
 
 interface Attempt {
@@ -89,6 +94,7 @@ async function clockIn({ db }: Services, attempt: Attempt): Promise<Clocked> {
     minutes: null,
     state: 'open',
     flags: [],
+    needs_review: false,
     in_distance_m: event.distance_m,
     in_accuracy_m: event.accuracy_m,
     out_distance_m: null,
@@ -132,7 +138,16 @@ async function clockOut({ db }: Services, attempt: Attempt): Promise<Clocked> {
     shift.minutes,
     isLongShift(started_at, event.at) ? ['long_shift'] : [],
   ]);
-  if (!stored) throw new Refusal('no_open_shift');
+  if (!stored) {
+    const [now] = await findShifts(db, eq(shifts.id, shift.id), 1);
+    throw new Refusal(
+      now?.state === 'open' ? 'shift_changed' : 'no_open_shift',
+    );
+  }
+  if (stored.needs_review)
+    await db.transaction((tx) =>
+      noticeFlag(tx, shift, 'long_shift', attempt.now),
+    );
   return { event, shift: { ...shift, ...stored } };
 }
 
@@ -177,6 +192,23 @@ async function clashRefusal(
   return new Refusal('shift_already_open', { ...place, message });
 }
 
+/** Refuses a clock-in during an open shift, unless the person has said that it is over. */
+async function makeWay(
+  services: Services,
+  attempt: Attempt,
+  working: ActorMembership,
+): Promise<void> {
+  const over = and(
+    eq(shifts.membership_id, working.id),
+    isSaidToBeOver,
+    sql`${shifts.in_event_id} is distinct from ${attempt.request.id}`,
+  );
+  const [shift] = await findShifts(services.db, over, 1);
+  if (!shift) throw await clashRefusal(services.db, working);
+  onSiteEvent(attempt);
+  await closeWithoutEnd(services, shift.id);
+}
+
 export async function recordClockEvent(
   services: Services,
   actor: Actor,
@@ -207,13 +239,9 @@ export async function recordClockEvent(
         now,
       });
     }
-    if (working) throw await clashRefusal(services.db, working);
-    return await clockIn(services, {
-      actor,
-      request,
-      membership: selected,
-      now,
-    });
+    const attempt = { actor, request, membership: selected, now };
+    if (working) await makeWay(services, attempt, working);
+    return await clockIn(services, attempt);
   } catch (error) {
     if (!(error instanceof Refusal) && !brokenConstraint(error)) throw error;
     const earlier = await earlierTry(services.db, actor, request);

@@ -1,10 +1,15 @@
 import type { Feature } from '../../platform/feature';
 import { closeForgottenShifts } from './auto-close';
+import { correctionRoutes } from './correction-routes';
 import { seedShifts } from './demo';
+import { seedCorrections } from './demo-corrections';
 import { attendanceRoutes } from './routes';
 
 export const attendanceFeature: Feature = {
-  routes: attendanceRoutes,
+  routes(api, services) {
+    attendanceRoutes(api, services);
+    correctionRoutes(api, services);
+  },
   jobs: [
     {
       name: 'close forgotten shifts',
@@ -12,5 +17,8 @@ export const attendanceFeature: Feature = {
       run: closeForgottenShifts,
     },
   ],
-  seedDemo: seedShifts,
+  async seedDemo(tx, cafe, services) {
+    await seedShifts(tx, cafe, services);
+    await seedCorrections(tx, cafe, services);
+  },
 };

@@ -1,18 +1,23 @@
+import { shiftTrail } from '@shift-staff/core/attendance/correction-schemas';
 import {
   clocked,
   newClockEvent,
+  personTotal,
   shift,
   shiftQuery,
+  totalsQuery,
   workingCount,
 } from '@shift-staff/core/attendance/schemas';
 import { idParams, pageOf } from '@shift-staff/core/shared/schemas';
-import { requireOwner, requireRole } from '../../platform/access';
+import { requireOwner } from '../../platform/access';
 import type { Services } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/paging';
 import { closeForgottenShifts } from './auto-close';
 import { recordClockEvent } from './clocking';
-import { countWorking, listShifts } from './shift-queries';
+import { readTrail } from './correction-queries';
+import { visibleScope } from './scope';
+import { countWorking, listShifts, totalsByPerson } from './shift-queries';
 
 export function attendanceRoutes(api: Api, services: Services): void {
   api.post(
@@ -40,16 +45,43 @@ export function attendanceRoutes(api: Api, services: Services): void {
       },
     },
     async ({ actor, query }) => {
-      const asksForOthers =
-        query.user !== undefined && query.user !== actor.user.id;
-      const { role, location } = requireRole(
-        actor,
-        query.location,
-        asksForOthers ? 'manager' : 'staff',
-      );
-      const user = role === 'staff' ? actor.user.id : query.user;
+      const scope = visibleScope(actor, query);
       await closeForgottenShifts(services);
-      return listShifts(services.db, { ...query, user }, location.timezone);
+      return listShifts(services.db, scope, query);
+    },
+  );
+
+  api.get(
+    '/shifts/:id',
+    {
+      schema: {
+        summary: 'A shift with its clock events and corrections',
+        'x-access': 'staff',
+        params: idParams,
+        response: { 200: shiftTrail },
+      },
+    },
+    async ({ actor, params }) => {
+      await closeForgottenShifts(services);
+      return readTrail(services.db, actor, params.id);
+    },
+  );
+
+  api.get(
+    '/hours',
+    {
+      schema: {
+        summary:
+          'Worked minutes per person for a period; staff get only their own',
+        'x-access': 'staff',
+        querystring: totalsQuery,
+        response: { 200: pageOf(personTotal) },
+      },
+    },
+    async ({ actor, query }) => {
+      const scope = visibleScope(actor, query);
+      await closeForgottenShifts(services);
+      return wholeList(await totalsByPerson(services.db, scope));
     },
   );
 

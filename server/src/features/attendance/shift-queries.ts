@@ -1,18 +1,18 @@
 import type {
+  PersonTotal,
   Shift,
   ShiftQuery,
+  ShiftState,
   WorkingCount,
 } from '@shift-staff/core/attendance/schemas';
 import { id, instantInput, type Page } from '@shift-staff/core/shared/schemas';
-import { endOfDay, startOfDay } from '@shift-staff/core/shared/time';
+import { byDisplayName } from '@shift-staff/core/team/names';
 import {
   and,
   count,
   desc,
   eq,
   getTableColumns,
-  gte,
-  lt,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -23,6 +23,7 @@ import { users } from '../../platform/database/tables/accounts';
 import { clockEvents, shifts } from '../../platform/database/tables/attendance';
 import { locations } from '../../platform/database/tables/team';
 import { readCursor, toPage } from '../../platform/paging';
+import type { Scope } from './scope';
 
 const inEvent = alias(clockEvents, 'in_event');
 const outEvent = alias(clockEvents, 'out_event');
@@ -54,22 +55,52 @@ export function findShifts(
 
 export async function listShifts(
   db: Db,
-  query: ShiftQuery,
-  zone: string,
+  scope: Scope,
+  { state, needs_review, cursor, limit }: ShiftQuery,
 ): Promise<Page<Shift>> {
-  const { location, state, from, to, user, limit } = query;
-  const after = readCursor(query.cursor, shiftKey);
+  const after = readCursor(cursor, shiftKey);
   const where = and(
-    eq(shifts.location_id, location),
+    scope(shifts),
     state && eq(shifts.state, state),
-    user ? eq(shifts.user_id, user) : undefined,
-    from ? gte(shifts.started_at, startOfDay(from, zone)) : undefined,
-    to ? lt(shifts.started_at, endOfDay(to, zone)) : undefined,
+    needs_review === undefined
+      ? undefined
+      : eq(shifts.needs_review, needs_review),
     after &&
       sql`(${shifts.started_at}, ${shifts.id}) < (${after[0]}, ${after[1]})`,
   );
   const found = await findShifts(db, where, limit + 1);
   return toPage(found, limit, (last) => [last.started_at, last.id]);
+}
+
+const countOf = (state: ShiftState): SQL<number> =>
+  sql`count(*) filter (where ${shifts.state} = ${state})`;
+
+/** Everyone with a shift in the scope, deactivated people too, by name. */
+export async function totalsByPerson(
+  db: Db,
+  scope: Scope,
+): Promise<PersonTotal[]> {
+  const sums = db
+    .select({
+      user_id: shifts.user_id,
+      minutes: sql<number>`coalesce(sum(${shifts.minutes}), 0)`.as('minutes'),
+      shifts: countOf('closed').as('shifts'),
+      open: countOf('open').as('open'),
+      unfinished: countOf('auto_closed').as('unfinished'),
+      needs_review:
+        sql<number>`count(*) filter (where ${shifts.needs_review})`.as(
+          'needs_review',
+        ),
+    })
+    .from(shifts)
+    .where(scope(shifts))
+    .groupBy(shifts.user_id)
+    .as('sums');
+  const totals = await db
+    .select({ ...sums._.selectedFields, display_name: users.display_name })
+    .from(sums)
+    .innerJoin(users, eq(users.id, sums.user_id));
+  return totals.sort(byDisplayName);
 }
 
 const BUSINESSES_MAX = 100;

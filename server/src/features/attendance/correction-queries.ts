@@ -1,0 +1,148 @@
+import type {
+  Correction,
+  CorrectionQuery,
+  ShiftTrail,
+} from '@shift-staff/core/attendance/correction-schemas';
+import { outcomeOf } from '@shift-staff/core/attendance/corrections';
+import type { Page } from '@shift-staff/core/shared/schemas';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  lt,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Actor } from '../../platform/access';
+import type { Db } from '../../platform/database/database';
+import { users } from '../../platform/database/tables/accounts';
+import {
+  clockEvents,
+  shiftCorrections,
+  shifts,
+} from '../../platform/database/tables/attendance';
+import { readCursor, toPage } from '../../platform/paging';
+import { found } from '../../platform/refusal';
+import { requireAccessToHours, type Scope } from './scope';
+import { findShifts } from './shift-queries';
+
+const requester = alias(users, 'requester');
+const decider = alias(users, 'decider');
+const TRAIL_MAX = 500;
+
+/** Newest first. A waiting request is shown as approving it now would turn out. */
+async function findCorrections(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<(Correction & { position: number })[]> {
+  const stored = await db
+    .select({
+      ...getTableColumns(shiftCorrections),
+      display_name: users.display_name,
+      requested_by_name: requester.display_name,
+      decided_by_name: decider.display_name,
+      shift: {
+        state: shifts.state,
+        started_at: shifts.started_at,
+        ended_at: shifts.ended_at,
+      },
+    })
+    .from(shiftCorrections)
+    .innerJoin(users, eq(users.id, shiftCorrections.user_id))
+    .innerJoin(requester, eq(requester.id, shiftCorrections.requested_by))
+    .leftJoin(decider, eq(decider.id, shiftCorrections.decided_by))
+    .leftJoin(shifts, eq(shifts.id, shiftCorrections.shift_id))
+    .where(where)
+    .orderBy(desc(shiftCorrections.position))
+    .limit(limit);
+
+  return stored.map(({ shift, ...correction }) => {
+    if (correction.state !== 'pending' || !shift)
+      return { ...correction, stale: false };
+    const outcome = outcomeOf(correction, shift);
+    if (!outcome) return { ...correction, stale: true };
+    return {
+      ...correction,
+      ...outcome,
+      before_started_at: shift.started_at,
+      before_ended_at: shift.ended_at,
+      stale: false,
+    };
+  });
+}
+
+export async function findCorrection(
+  db: Db,
+  id: string,
+): Promise<Correction | undefined> {
+  const [correction] = await findCorrections(
+    db,
+    eq(shiftCorrections.id, id),
+    1,
+  );
+  return correction;
+}
+
+export async function readCorrection(
+  db: Db,
+  actor: Actor,
+  id: string,
+): Promise<Correction> {
+  const correction = found(
+    await findCorrections(db, eq(shiftCorrections.id, id), 1),
+  );
+  requireAccessToHours(actor, correction);
+  return correction;
+}
+
+export async function listCorrections(
+  db: Db,
+  scope: Scope,
+  { state, cursor, limit }: CorrectionQuery,
+): Promise<Page<Correction>> {
+  const after = readCursor(cursor, z.int());
+  const where = and(
+    scope(shiftCorrections),
+    state && eq(shiftCorrections.state, state),
+    after === undefined ? undefined : lt(shiftCorrections.position, after),
+  );
+  return toPage(
+    await findCorrections(db, where, limit + 1),
+    limit,
+    (last) => last.position,
+  );
+}
+
+export async function readTrail(
+  db: Db,
+  actor: Actor,
+  id: string,
+): Promise<ShiftTrail> {
+  const shift = found(await findShifts(db, eq(shifts.id, id), 1));
+  requireAccessToHours(actor, shift);
+  const events = await db
+    .select()
+    .from(clockEvents)
+    .where(
+      inArray(
+        clockEvents.id,
+        sql`(select unnest(array[in_event_id, out_event_id]) from ${shifts} where id = ${id})`,
+      ),
+    )
+    .orderBy(clockEvents.type);
+  // A request for a missed shift that was replaced never had a shift, yet belongs to its story.
+  const related = sql`${shiftCorrections.id} = any(array(
+    with recursive trail as (
+      select id, replaces from ${shiftCorrections} where shift_id = ${id}
+      union
+      select earlier.id, earlier.replaces from ${shiftCorrections} earlier join trail on earlier.id = trail.replaces
+    ) select id from trail
+  ))`;
+  const corrections = await findCorrections(db, related, TRAIL_MAX);
+  return { ...shift, events, corrections: corrections.reverse() };
+}
