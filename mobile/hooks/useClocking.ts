@@ -12,6 +12,7 @@ import { i18n } from '@/services/i18n';
 import { newId } from '@/services/ids';
 import { takeFix } from '@/services/position';
 import { refreshQueries } from '@/services/queryCache';
+import { useOwnWaiting } from './useHours';
 import { useOpenShift, type OpenShift } from './useOpenShift';
 
 /** `settling` follows a success, so that the second half of a double tap cannot undo it. */
@@ -33,6 +34,8 @@ interface Failure {
   error: unknown;
   /** The shift that was open at the tap. */
   shiftId: string | undefined;
+  /** The person's latest waiting request at the tap. A newer one has answered the failure. */
+  requestId: string | undefined;
 }
 
 function explainLocation(): Promise<boolean> {
@@ -70,6 +73,7 @@ export function useClocking(): Clocking {
   const client = useQueryClient();
   const { location, membership } = useWorkplace();
   const open = useOpenShift();
+  const requestId = useOwnWaiting().requests[0]?.id;
   const [phase, setPhase] = useState<ClockPhase>('idle');
   const [failure, setFailure] = useState<Failure | null>(null);
   const [finished, setFinished] = useState<Shift | null>(null);
@@ -112,7 +116,7 @@ export function useClocking(): Clocking {
     } catch (error) {
       setPhase('idle');
       if (hasCode(error, 'cancelled')) return;
-      setFailure({ error, shiftId: open?.shift.id });
+      setFailure({ error, shiftId: open?.shift.id, requestId });
       buzz('error');
     } finally {
       underWay.current = false;
@@ -121,7 +125,10 @@ export function useClocking(): Clocking {
     void refreshQueries(client, [open ? 'shift.closed' : 'shift.opened']);
   }
 
-  const isOld = failure !== null && !isStillNews(failure, open, location.id);
+  const isOld =
+    failure !== null &&
+    (!isStillNews(failure, open, location.id) ||
+      (requestId !== undefined && requestId !== failure.requestId));
   if (isOld) setFailure(null);
   return { open, phase, failure: failure?.error, finished, clock };
 }

@@ -1,8 +1,10 @@
+import { endsShift } from '@shift-staff/core/attendance/corrections';
 import type { Shift } from '@shift-staff/core/attendance/schemas';
 import { isPastAutoClose } from '@shift-staff/core/attendance/shift-time';
 import type { Location } from '@shift-staff/core/team/schemas';
 import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useOwnWaiting } from './useHours';
 import { useOnTheMinute } from './useNow';
 
 export interface OpenShift {
@@ -10,11 +12,19 @@ export interface OpenShift {
   location: Location;
 }
 
+/** The person's open shifts, newest first, less any that they have said is over. */
+export function useShiftsUnderWay(): Shift[] {
+  const { requests } = useOwnWaiting();
+  return useMe().open_shifts.filter(
+    ({ id }) => !requests.some((request) => endsShift(request, id)),
+  );
+}
+
 /** The person's open shift in this business, at whichever of its locations. */
 export function useOpenShift(): OpenShift | null {
-  const { open_shifts, memberships } = useMe();
+  const { memberships } = useMe();
   const { business_id } = useWorkplace().location;
-  const [open] = open_shifts.flatMap((shift) =>
+  const [open] = useShiftsUnderWay().flatMap((shift) =>
     memberships
       .filter(
         ({ location }) =>

@@ -89,3 +89,34 @@ export function outcomeOf(
   }
   return outcome;
 }
+
+/** Whether the request says that its open shift is over, so that the next one may begin. */
+export function endsShift(
+  request: Pick<Correction, 'kind' | 'shift_id' | 'ended_at'>,
+  shiftId: string,
+): boolean {
+  return (
+    request.shift_id === shiftId &&
+    (request.ended_at !== null || request.kind === 'void')
+  );
+}
+
+/** A request from someone who could not clock in, and has not said when they finished. */
+export function lacksEnd({
+  kind,
+  ended_at,
+}: Pick<Correction, 'kind' | 'ended_at'>): boolean {
+  return kind === 'add' && ended_at === null;
+}
+
+/** The shift with the times that a request sets out to change, stale or not. */
+export function asRequested(request: Request, shift: Span): Span {
+  return withTimes(shift, {
+    started_at:
+      request.started_at === request.before_started_at
+        ? null
+        : request.started_at,
+    ended_at:
+      request.ended_at === request.before_ended_at ? null : request.ended_at,
+  });
+}

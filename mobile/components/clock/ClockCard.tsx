@@ -1,27 +1,56 @@
-import type { ReactElement } from 'react';
+import { isLongShift } from '@shift-staff/core/attendance/shift-time';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Stack } from '@/components/kit';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useClocking, type Clocking } from '@/hooks/useClocking';
 import { useFormat } from '@/hooks/useFormat';
+import { useTasksStillDue } from '@/hooks/useTasksStillDue';
+import { hasCode } from '@/services/apiError';
+import { serverNow } from '@/services/serverClock';
 import { RADIUS, SPACE } from '@/theme';
 import { ClockButton } from './ClockButton';
 import { ClockFace } from './ClockFace';
+import { ClockOutSheet, type ClockOutQuestion } from './ClockOutSheet';
 import { describeFailure, settingsActionFor } from './failures';
 import { SiteBar } from './SiteBar';
 
-function Refusal({ error }: { error: unknown }): ReactElement {
+function Refusal({
+  error,
+  open,
+}: { error: unknown } & Pick<Clocking, 'open'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const words = describeFailure(error, useFormat());
   const openSettings = settingsActionFor(error);
   return (
     <>
-      <SiteBar ok={false} {...describeFailure(error, useFormat())} />
+      <SiteBar ok={false} {...words} />
       {openSettings && (
         <Button
           variant="link"
           icon="settings"
           label={t('common.openSettings')}
           onPress={openSettings}
+        />
+      )}
+      {!hasCode(error, 'shift_already_open', 'no_open_shift') && (
+        <Button
+          variant="link"
+          style={styles.wayThrough}
+          label={t(open ? 'clock.cannotClockOut' : 'clock.cannotClockIn')}
+          onPress={() =>
+            navigation.navigate('CorrectShift', {
+              shift: open?.shift.id,
+              asks: open ? 'end' : 'start',
+              why: t(
+                open ? 'clock.couldNotClockOut' : 'clock.couldNotClockIn',
+                { problem: words.title },
+              ),
+            })
+          }
         />
       )}
     </>
@@ -60,6 +89,21 @@ function Confirmation({
 
 export function ClockCard(): ReactElement {
   const { open, phase, failure, finished, clock } = useClocking();
+  const { location } = useWorkplace();
+  const tasks = useTasksStillDue((open?.location ?? location).id);
+  const [question, setQuestion] = useState<ClockOutQuestion | null>(null);
+
+  /** Asks the next question that applies after the one `answered`, or else clocks. */
+  function proceed(answered?: ClockOutQuestion): void {
+    const isLong = open && isLongShift(open.shift.started_at, serverNow());
+    if (isLong && !answered) return setQuestion('forgot');
+    if (open && tasks.length > 0 && answered !== 'tasks')
+      return setQuestion('tasks');
+    setQuestion(null);
+    void clock();
+  }
+
+  if (question && !open) setQuestion(null);
   return (
     <Card flush style={styles.card}>
       <Stack gap={SPACE.gutter} style={styles.face}>
@@ -67,13 +111,20 @@ export function ClockCard(): ReactElement {
         <ClockButton
           type={open ? 'out' : 'in'}
           phase={phase}
-          onPress={() => void clock()}
+          onPress={() => proceed()}
         />
       </Stack>
       {failure ? (
-        <Refusal error={failure} />
+        <Refusal error={failure} open={open} />
       ) : (
         <Confirmation open={open} finished={finished} />
+      )}
+      {open && question && (
+        <ClockOutSheet
+          {...{ question, open, tasks }}
+          onContinue={() => proceed(question)}
+          onClose={() => setQuestion(null)}
+        />
       )}
     </Card>
   );
@@ -81,5 +132,6 @@ export function ClockCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.group },
+  wayThrough: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   face: { padding: SPACE.gutter, paddingBottom: SPACE.section },
 });

@@ -23,6 +23,21 @@ export const clock = {
   alreadyOpenAt: 'Pamaina jau pradėta: {{location}}',
   notConfirmed: 'Dar nepatvirtinta',
   offline: 'Nėra ryšio',
+  cannotClockIn: 'Dirbate, bet nepavyksta pradėti? Praneškite vadovui',
+  cannotClockOut: 'Nepavyksta baigti pamainos? Praneškite vadovui',
+  couldNotClockIn: 'Nepavyko pradėti pamainos: {{problem}}',
+  couldNotClockOut: 'Nepavyko baigti pamainos: {{problem}}',
+  forgotTitle: 'Dar dirbate ar pamiršote baigti pamainą?',
+  forgotMessage:
+    'Jūsų pamaina prasidėjo daugiau nei prieš 12 valandų ({{time}}). Jei baigsite dabar, bus įrašytas visas laikas, o pamaina pažymėta peržiūrai.',
+  forgot: 'Pamiršau baigti pamainą',
+  forgotReason: 'Pamiršau baigti pamainą',
+  stillWorking: 'Dirbau iki šiol',
+  tasksDue_one: 'Liko {{count}} užduotis',
+  tasksDue_few: 'Liko {{count}} užduotys',
+  tasksDue_many: 'Liko {{count}} užduoties',
+  tasksDue_other: 'Liko {{count}} užduočių',
+  outAnyway: 'Vis tiek baigti',
   nextSteps: {
     offline: 'Pamainai žymėti reikia interneto. Prisijunkite ir bandykite vėl',
     outside_site:

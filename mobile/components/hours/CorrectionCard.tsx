@@ -1,0 +1,31 @@
+import type { Correction } from '@shift-staff/core/attendance/correction-schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Row, Stack, Text } from '@/components/kit';
+import { SPACE } from '@/theme';
+import { CorrectionSummary, StatePill } from './CorrectionSummary';
+import { RequestActions } from './RequestActions';
+
+/** A correction in a shift's history, or on its own page. */
+export function CorrectionCard({
+  correction,
+}: {
+  correction: Correction;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card
+      testID="correction"
+      stripe={correction.state === 'pending' ? 'primary' : undefined}
+    >
+      <Stack>
+        <Row spread wrap gap={SPACE.xs}>
+          <Text variant="strong">{t(`hours.kinds.${correction.kind}`)}</Text>
+          <StatePill correction={correction} />
+        </Row>
+        <CorrectionSummary correction={correction} />
+        <RequestActions request={correction} />
+      </Stack>
+    </Card>
+  );
+}

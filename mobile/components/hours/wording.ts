@@ -1,0 +1,45 @@
+import type { Span } from '@shift-staff/core/attendance/corrections';
+import { minutesBetween } from '@shift-staff/core/attendance/shift-time';
+import type { Formats } from '@/services/format';
+import { i18n } from '@/services/i18n';
+
+/** 09:00–17:10, with the date of an end on another day, or "From 09:00" without one. */
+export function spanText(
+  { started_at, ended_at }: Span,
+  format: Formats,
+): string {
+  const start = format.time(started_at);
+  if (ended_at === null) return i18n.t('hours.from', { time: start });
+  const endDate = format.dateOf(ended_at);
+  const end = format.time(ended_at);
+  return endDate === format.dateOf(started_at)
+    ? `${start}–${end}`
+    : `${start} – ${format.date(endDate)} ${end}`;
+}
+
+export function lengthText(
+  { started_at, ended_at }: Span,
+  format: Formats,
+): string | undefined {
+  return ended_at === null
+    ? undefined
+    : format.duration(minutesBetween(started_at, ended_at));
+}
+
+export function dayText(
+  { started_at }: Pick<Span, 'started_at'>,
+  format: Formats,
+): string {
+  return format.longDate(format.dateOf(started_at));
+}
+
+/** 152:40, which fits a tile where "152 h 40 min" does not. */
+export function hoursFigure(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+export function joined(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

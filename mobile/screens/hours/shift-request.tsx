@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CorrectionCard } from '@/components/hours/CorrectionCard';
+import { ShiftHeading } from '@/components/hours/ShiftHeading';
+import { Card, Loaded, PageHeader, Screen } from '@/components/kit';
+import { useCorrection } from '@/hooks/useHours';
+import type { ScreenProps } from '@/routes';
+
+export function ShiftRequestScreen({
+  route,
+}: ScreenProps<'ShiftRequest'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useCorrection(route.params.id);
+  return (
+    <Screen
+      header={<PageHeader title={t('hours.correction')} />}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(correction) => (
+          <>
+            <Card>
+              <ShiftHeading
+                withPlace
+                about={correction}
+                opens={correction.shift_id}
+              />
+            </Card>
+            <CorrectionCard correction={correction} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
