@@ -15,8 +15,8 @@ export interface Reminder {
 const ID = 'shift-reminder';
 
 async function mayNotify(): Promise<boolean> {
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return granted;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

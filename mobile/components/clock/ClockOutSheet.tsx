@@ -36,9 +36,9 @@ export function ClockOutSheet({
     });
   }
 
-  function openTask(id: string): void {
+  function openTasks(): void {
     onClose();
-    navigation.navigate('Task', { id });
+    navigation.navigate('Tabs', { screen: 'Tasks' });
   }
 
   if (question === 'forgot')
@@ -79,7 +79,7 @@ export function ClockOutSheet({
     >
       <MenuGroup>
         {tasks.map(({ id, title }) => (
-          <MenuRow key={id} title={title} onPress={() => openTask(id)} />
+          <MenuRow key={id} title={title} onPress={openTasks} />
         ))}
       </MenuGroup>
     </Sheet>

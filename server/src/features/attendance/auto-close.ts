@@ -18,8 +18,7 @@ async function closeUnfinished(
   tx: Db,
   which: SQL,
   flag: ShiftFlag,
-  now: number,
-): Promise<void> {
+): Promise<(typeof shifts.$inferSelect)[]> {
   const closed = await tx
     .update(shifts)
     .set({
@@ -33,7 +32,18 @@ async function closeUnfinished(
     tx,
     closed.flatMap((shift) => shiftAnnouncements('shift.closed', shift)),
   );
-  for (const shift of closed) await noticeFlag(tx, shift, flag, now);
+  return closed;
+}
+
+/** Closes shifts that nobody clocked out of, and tells the person and the managers. */
+export function closeWithoutEnd(
+  { db, clock }: Services,
+  which: SQL,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    for (const shift of await closeUnfinished(tx, which, 'auto_closed'))
+      await noticeFlag(tx, shift, 'auto_closed', clock.now());
+  });
 }
 
 const anyForgotten = statement(
@@ -42,32 +52,20 @@ const anyForgotten = statement(
 );
 
 /** Runs before shifts are read as well as on a timer, so no answer depends on the timer. */
-export async function closeForgottenShifts({
-  db,
-  clock,
-}: Services): Promise<void> {
-  const cutoff = toIso(clock.now() - AUTO_CLOSE_MS);
-  if ((await anyForgotten(db, [cutoff])).length === 0) return;
-  await db.transaction((tx) =>
-    closeUnfinished(
-      tx,
-      lt(shifts.started_at, cutoff),
-      'auto_closed',
-      clock.now(),
-    ),
-  );
+export async function closeForgottenShifts(services: Services): Promise<void> {
+  const cutoff = toIso(services.clock.now() - AUTO_CLOSE_MS);
+  if ((await anyForgotten(services.db, [cutoff])).length > 0)
+    await closeWithoutEnd(services, lt(shifts.started_at, cutoff));
 }
 
 export async function closeShiftsOfDeactivated(
   tx: Db,
   membershipIds: string[],
-  now: number,
 ): Promise<void> {
   await closeUnfinished(
     tx,
     inArray(shifts.membership_id, membershipIds),
     'deactivated',
-    now,
   );
 }
 
@@ -77,12 +75,3 @@ export const isSaidToBeOver = sql`(${shifts.state} = 'open' and exists (
   where request.shift_id = ${shifts.id} and request.state = 'pending'
     and (request.ended_at is not null or request.kind = 'void')
 ))`;
-
-export function closeWithoutEnd(
-  { db, clock }: Services,
-  shiftId: string,
-): Promise<void> {
-  return db.transaction((tx) =>
-    closeUnfinished(tx, eq(shifts.id, shiftId), 'auto_closed', clock.now()),
-  );
-}

@@ -206,7 +206,7 @@ async function makeWay(
   const [shift] = await findShifts(services.db, over, 1);
   if (!shift) throw await clashRefusal(services.db, working);
   onSiteEvent(attempt);
-  await closeWithoutEnd(services, shift.id);
+  await closeWithoutEnd(services, eq(shifts.id, shift.id));
 }
 
 export async function recordClockEvent(

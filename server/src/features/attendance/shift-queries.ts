@@ -6,7 +6,7 @@ import type {
   WorkingCount,
 } from '@shift-staff/core/attendance/schemas';
 import { id, instantInput, type Page } from '@shift-staff/core/shared/schemas';
-import { byDisplayName } from '@shift-staff/core/team/names';
+import { compareNames } from '@shift-staff/core/shared/order';
 import {
   and,
   count,
@@ -100,7 +100,9 @@ export async function totalsByPerson(
     .select({ ...sums._.selectedFields, display_name: users.display_name })
     .from(sums)
     .innerJoin(users, eq(users.id, sums.user_id));
-  return totals.sort(byDisplayName);
+  return totals.sort((one, other) =>
+    compareNames(one.display_name, other.display_name),
+  );
 }
 
 const BUSINESSES_MAX = 100;

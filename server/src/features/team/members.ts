@@ -1,5 +1,4 @@
 import { toIso } from '@shift-staff/core/shared/time';
-import { byDisplayName } from '@shift-staff/core/team/names';
 import { isAtLeast, mayHandle } from '@shift-staff/core/team/roles';
 import type {
   Business,
@@ -35,6 +34,9 @@ import {
   requireSeat,
 } from './roster';
 
+// The embedded database has no Lithuanian collation.
+const byName = new Intl.Collator('lt');
+
 async function findMembers(
   db: Db,
   where: SQL | undefined,
@@ -63,7 +65,9 @@ export async function listMembers(
       role === 'staff' ? eq(memberships.active, true) : undefined,
     ),
   );
-  return members.sort(byDisplayName);
+  return members.sort((one, other) =>
+    byName.compare(one.display_name, other.display_name),
+  );
 }
 
 /** Ends what someone did on the strength of memberships that are now weaker or inactive. */
@@ -90,7 +94,6 @@ async function withdrawTrust(
   await closeShiftsOfDeactivated(
     tx,
     changed.filter((each) => !each.active).map((each) => each.id),
-    now,
   );
 }
 
