@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { outcome, type Client } from '../../testing/client';
 import { clock, newCafe, vilnius } from '../../testing/fixtures';
@@ -104,14 +105,14 @@ test('a shift belongs to the day on which it starts, in its own location’s zon
   ]);
 });
 
-test('shifts without an end are flagged and left out of the totals', async () => {
+test('shifts without an end are flagged and left out of the totals, until corrected', async () => {
   const { location, owner, manager, staff, hire } = await cafeInJanuary();
   const leaver = await hire('Rokas Žukas');
   await work(leaver, location, '2027-02-08 08:00');
   await manager.patch(`/memberships/${leaver.membership.id}`, {
     active: false,
   });
-  await work(staff, location, '2027-02-08 09:00');
+  const forgotten = await work(staff, location, '2027-02-08 09:00');
   await work(manager, location, '2027-02-09 00:30');
   server.clock.set(vilnius('2027-02-09 07:00'));
 
@@ -127,6 +128,31 @@ test('shifts without an end are flagged and left out of the totals', async () =>
   const page = (await exportReport(owner, location, { format: 'html' })).body;
   expect(printedRows(page)).toContain('Total | 0 | 0 | 0 h 0 min | 0.00 | 3');
   expect(page.toString()).toContain('still open 1, without a clock-out 2');
+
+  const correction = {
+    location_id: location.id,
+    user_id: staff.id,
+    shift_id: forgotten.id,
+  };
+  await manager.post('/shift-corrections', {
+    ...correction,
+    id: randomUUID(),
+    ended_at: vilnius('2027-02-08 17:10'),
+    reason: 'Forgot',
+  });
+  await staff.post('/shift-corrections', {
+    ...correction,
+    id: randomUUID(),
+    ended_at: vilnius('2027-02-08 19:00'),
+    reason: 'Only asked',
+  });
+  expect(
+    csvRecords((await exportReport(owner, location)).body)[1],
+  ).toMatchObject({
+    minutes: '490',
+    flags: expect.stringContaining('Corrected'),
+    corrections: 'Forgot (Greta Mockutė, was 2027-02-08 09:00 – ?)',
+  });
 });
 
 test('staff export nothing, and a manager only their own locations', async () => {
@@ -228,4 +254,37 @@ test('a failure midway is an error, never a short file', async () => {
         ),
       ),
     ).toBe('503 unavailable');
+});
+
+test('an abandoned export holds up no others', async () => {
+  const { location, manager } = await busyCafe();
+  const caller = new AbortController();
+  const abandoned = () =>
+    fetch(`${server.url}/reports`, {
+      method: 'POST',
+      signal: caller.signal,
+      headers: {
+        authorization: `Bearer ${manager.token}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({
+        type: 'attendance',
+        format: 'csv',
+        from: '2027-02-08',
+        to: '2027-02-14',
+        location_ids: [location.id],
+      }),
+    });
+  await expect(
+    betweenPages(async () => caller.abort(), abandoned),
+  ).rejects.toThrow('aborted');
+
+  const files = await Promise.all(
+    [1, 2, 3].map(() => exportReport(manager, location)),
+  );
+  expect(files.map(({ body }) => csvRecords(body).length)).toEqual([
+    MANY,
+    MANY,
+    MANY,
+  ]);
 });

@@ -51,11 +51,12 @@ export async function* inPages<Record extends { id: string }>(
   );
 
   for (const { ids, first, last } of plans) {
-    const wanted = new Set(ids.split(','));
-    // A stretch of time reads several times faster than a list of ids.
-    const stretch = await inTurn(() =>
-      read(sql`${atSite} and ${time} between ${first} and ${last}`, order),
-    );
+    const planned = ids.split(',');
+    const wanted = new Set(planned);
+    // A stretch of the index reads several times faster than a list of ids.
+    const between = sql`${atSite} and ${time} between ${first} and ${last}
+      and (${order}) between (${first}, ${planned[0]}) and (${last}, ${planned.at(-1)})`;
+    const stretch = await inTurn(() => read(between, order));
     const page = stretch.filter(({ id }) => wanted.delete(id));
     const moved = sql`${table.id} = any(${sql.param([...wanted])}::uuid[])`;
     if (wanted.size > 0) page.push(...(await inTurn(() => read(moved, order))));

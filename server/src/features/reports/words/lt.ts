@@ -91,7 +91,7 @@ export const lt: Words = {
   was: 'buvo',
 
   tasks: 'Užduotys',
-  priorities: { low: 'Maža', normal: 'Įprasta', high: 'Didelė' },
+  priorities: { low: 'Neskubi', normal: 'Įprasta', high: 'Skubi' },
   everyone: 'Visiems',
   outcomes: {
     done: 'Atlikta',
