@@ -1,1 +1,1 @@
-export type ReportsRoutes = Record<never, never>;
+export type ReportsRoutes = { Reports: undefined };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ModuleSwitch } from '@/components/food-safety/ModuleSwitch';
 import { PageHeader, Screen } from '@/components/kit';
 import { SiteFoot, SiteInputs } from '@/components/site/SiteInputs';
 import { showToast } from '@/contexts/feedback';
@@ -32,6 +33,7 @@ export function LocationSettingsScreen({
       }
     >
       <SiteInputs form={form} />
+      <ModuleSwitch />
     </Screen>
   );
 }

@@ -1,43 +1,95 @@
-import { LANGUAGES } from '@shift-staff/core/shared/language';
+import { NAME_MAX_LENGTH } from '@shift-staff/core/shared/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  Chips,
+  GroupLabel,
   MenuGroup,
   MenuRow,
   PageHeader,
   Screen,
+  Stack,
+  SwitchRow,
 } from '@/components/kit';
+import { LanguageChips } from '@/components/settings/LanguageChips';
+import { Plan } from '@/components/settings/Plan';
 import { useMe } from '@/contexts/AccountContext';
+import { askForText } from '@/contexts/feedback';
+import { useOptionalWorkplace } from '@/contexts/WorkplaceContext';
 import { useChangeUser, useSignOut } from '@/hooks/useAccount';
+import { useDeleteAccount } from '@/hooks/useDeleteAccount';
+import { SPACE } from '@/theme';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useMe();
-  const changeUser = useChangeUser();
+  const workplace = useOptionalWorkplace();
+  const change = useChangeUser();
   const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+
+  const rename = (): void =>
+    void askForText({
+      title: t('account.nameTitle'),
+      message: t('account.nameHint'),
+      label: t('account.yourName'),
+      confirmLabel: t('common.save'),
+      initial: user.display_name,
+      maxLength: NAME_MAX_LENGTH,
+      multiline: false,
+      submit: (display_name) => change.mutateAsync({ display_name }),
+    });
+
   return (
-    <Screen header={<PageHeader title={t('account.settings')} />}>
-      <Card>
-        <Chips
-          showLabel
-          label={t('account.language')}
-          value={user.ui_lang}
-          onChange={(ui_lang) => changeUser.mutate({ ui_lang })}
-          options={LANGUAGES.map((value) => ({
-            value,
-            label: t(`common.languages.${value}`),
-          }))}
-        />
-      </Card>
+    <Screen form header={<PageHeader title={t('account.settings')} />}>
       <MenuGroup>
         <MenuRow
-          danger
+          icon="user"
+          title={t('account.yourName')}
+          detail={user.display_name}
+          onPress={rename}
+        />
+        <SwitchRow
+          label={t('settings.notifications')}
+          detail={t('settings.notificationsDetail')}
+          value={user.notifications}
+          onChange={(notifications) => change.mutate({ notifications })}
+        />
+      </MenuGroup>
+      <Stack gap={SPACE.sm}>
+        <GroupLabel label={t('account.language')} />
+        <Card>
+          <Stack gap={SPACE.lg}>
+            <LanguageChips
+              label={t('settings.interfaceLanguage')}
+              value={user.ui_lang}
+              onChange={(ui_lang) => change.mutate({ ui_lang })}
+            />
+            <LanguageChips
+              label={t('settings.translationLanguage')}
+              value={user.translate_lang}
+              onChange={(translate_lang) => change.mutate({ translate_lang })}
+            />
+          </Stack>
+        </Card>
+      </Stack>
+      {workplace?.isOwner && (
+        <Plan businessId={workplace.location.business_id} />
+      )}
+      <MenuGroup label={t('account.account')}>
+        <MenuRow
           icon="log-out"
+          iconColor="body"
           title={t('account.signOut')}
           trailing={null}
           onPress={() => void signOut()}
+        />
+        <MenuRow
+          danger
+          icon="trash-2"
+          title={t('settings.deleteAccount')}
+          trailing={null}
+          onPress={() => void deleteAccount()}
         />
       </MenuGroup>
     </Screen>

@@ -44,3 +44,8 @@ export async function fetchMe(): Promise<Me> {
 export function changeUser(change: UserChange): Promise<User> {
   return api.patch('/me', change);
 }
+
+export async function deleteAccount(): Promise<void> {
+  await api.delete('/me');
+  await endSession();
+}

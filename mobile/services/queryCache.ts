@@ -2,10 +2,7 @@ import type { LiveEventType } from '@shift-staff/core/shared/live';
 import { DAY_MS, SECOND_MS } from '@shift-staff/core/shared/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { isTransient } from './apiError';
 import { credentials } from './session';
 import { personalKey, textStorage } from './storage';
@@ -49,32 +46,6 @@ function isWorthKeeping(query: Query): boolean {
   return query.isActive() || Date.now() - dataUpdatedAt < KEEP_UNUSED_MS;
 }
 
-/** Android cannot read back a value over 2 MB, and a browser's 5 MB must also hold unsent work. */
-const STORED_CHARACTERS_MAX = 900_000;
-
-/** Keeps the person and then the newest replies, as many as fit. */
-export function serializeWithinLimit(cache: PersistedClient): string {
-  const whole = JSON.stringify(cache);
-  if (whole.length <= STORED_CHARACTERS_MAX) return whole;
-
-  const { queries } = cache.clientState;
-  const rank = ({ queryKey, state }: (typeof queries)[number]): number =>
-    queryKey[0] === 'me' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
-  let room = STORED_CHARACTERS_MAX;
-  const kept = [...queries]
-    .sort((a, b) => rank(b) - rank(a))
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
-  return JSON.stringify({
-    ...cache,
-    clientState: { mutations: [], queries: kept },
-  });
-}
-
 export function persistenceFor(
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
@@ -87,7 +58,6 @@ export function persistenceFor(
     },
     persister: createAsyncStoragePersister({
       key: personalKey(userId, 'queries'),
-      serialize: serializeWithinLimit,
       throttleTime: SECOND_MS / 2,
       storage: {
         getItem: (key) => textStorage.getItem(key),

@@ -1,0 +1,49 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  newCafe,
+  shown,
+  test,
+} from './support/test';
+
+test('an owner sees the plan, changes their settings and deletes their account once someone else owns the business', async ({
+  server,
+  open,
+}) => {
+  const { owner, manager } = await newCafe(server);
+  const page = await open(owner, { path: 'settings' });
+  await expect(shown(page, 'Test café · Free plan')).toBeVisible();
+  await expect(shown(page, '3 of 10 active members')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /^Your name/).click();
+  await field(page, 'Your name').fill('Ona Šimkutė');
+  await button(page, 'Save').click();
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await page
+    .getByRole('radiogroup', { name: 'Translate content into' })
+    .getByRole('radio', { name: 'Lietuvių' })
+    .click();
+  await expect
+    .poll(async () => (await owner.get('/me')).user)
+    .toMatchObject({
+      display_name: 'Ona Šimkutė',
+      notifications: false,
+      translate_lang: 'lt',
+      ui_lang: 'en',
+    });
+
+  async function deleteAccount() {
+    await button(page, 'Delete account').click();
+    await button(page, /^Delete$/).click();
+  }
+  await deleteAccount();
+  await expect(shown(page, /Make someone else an owner first/)).toBeVisible();
+
+  await owner.patch(`/memberships/${manager.membership.id}`, { role: 'owner' });
+  await deleteAccount();
+  await expect(field(page, 'Demo key')).toBeVisible();
+  expect((await owner.send('GET', '/me')).status).toBe(401);
+});

@@ -1,0 +1,109 @@
+import type {
+  Equipment,
+  Reading,
+  SafetyCheck,
+} from '@shift-staff/core/food-safety/schemas';
+import { isOutOfRange } from '@shift-staff/core/food-safety/temperature';
+import { toMs } from '@shift-staff/core/shared/time';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMe } from '@/contexts/AccountContext';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
+import {
+  fetchEquipment,
+  fetchReadings,
+  fetchSafetyChecks,
+} from '@/services/foodSafety';
+import type { Item } from '@/services/outbox/entries';
+import type { QueryTraits } from '@/services/queryCache';
+import { useOutboxItems } from './useOutbox';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const meta: QueryTraits = { live: ['food_safety.updated'] };
+
+/** `queued` is set while the record is still in the outbox. */
+export type ShownReading = Reading & { queued?: Item<'reading'> };
+export type ShownCheck = SafetyCheck & { queued?: Item<'safety_check'> };
+
+export function useFoodSafetyIsOn(): boolean {
+  return useWorkplace().location.modules.includes('haccp');
+}
+
+export function useEquipment(): UseQueryResult<Equipment[]> {
+  const { location } = useWorkplace();
+  return useQuery({
+    queryKey: ['equipment', location.id],
+    queryFn: () => fetchEquipment(location.id),
+    meta,
+  });
+}
+
+/** Newest first, with the server's copy of a record in place of the phone's. */
+function merged<Entry extends { id: string }>(
+  queued: Entry[],
+  stored: Entry[],
+  timeOf: (entry: Entry) => string,
+): Entry[] {
+  const known = new Set(stored.map(({ id }) => id));
+  return [
+    ...queued.filter(({ id }) => !known.has(id)).reverse(),
+    ...stored,
+  ].sort((one, other) => toMs(timeOf(other)) - toMs(timeOf(one)));
+}
+
+/** Draws the person's unsent readings of some equipment over those from the server. */
+export function useShowReadings(): (
+  unit: Equipment,
+  stored: Reading[],
+) => ShownReading[] {
+  const { user } = useMe();
+  const items = useOutboxItems('reading');
+  return (unit, stored) => {
+    const waiting = items
+      .filter(({ equipment_id }) => equipment_id === unit.id)
+      .map((queued): ShownReading => ({
+        ...queued,
+        queued,
+        min_c: unit.min_c,
+        max_c: unit.max_c,
+        out_of_range: isOutOfRange(queued.value_c, unit),
+        by: user.id,
+        by_name: user.display_name,
+        received_at: queued.at,
+      }));
+    return merged(waiting, stored, ({ at }) => at);
+  };
+}
+
+export function useReadings(unit: Equipment): PagedQuery<ShownReading> {
+  const query = usePagedQuery({
+    queryKey: ['readings', unit.id],
+    fetchPage: (cursor) => fetchReadings(unit.id, cursor),
+    meta,
+  });
+  return { ...query, items: useShowReadings()(unit, query.items) };
+}
+
+export function useSafetyChecks(): PagedQuery<ShownCheck> {
+  const { user } = useMe();
+  const { location } = useWorkplace();
+  const query = usePagedQuery({
+    queryKey: ['safety-checks', location.id],
+    fetchPage: (cursor) => fetchSafetyChecks(location.id, cursor),
+    meta,
+  });
+  const waiting = useOutboxItems('safety_check')
+    .filter(({ location_id }) => location_id === location.id)
+    .map((queued): ShownCheck => ({
+      ...queued,
+      queued,
+      name: queued.title,
+      done_by: user.id,
+      done_by_name: user.display_name,
+      done_at: queued.at,
+      received_at: queued.at,
+    }));
+  return {
+    ...query,
+    items: merged(waiting, query.items, ({ done_at }) => done_at),
+  };
+}
