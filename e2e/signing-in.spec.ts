@@ -114,9 +114,11 @@ test('the app opens without its server, and only a refused session returns to Si
   await page.reload();
   await expect(button(page, 'Clock out')).toBeVisible();
 
+  // Closed first, or one of its retries could meet the refusal before the new opening does.
+  await page.goto('about:blank');
   await staff.delete('/auth/session');
   await page.unrouteAll();
-  await page.reload();
+  await page.goto('/app/');
   await expect(shown(page, 'Your session has ended')).toBeVisible();
   expect(await stored(page)).not.toMatch(/Old Town|token/);
 });
