@@ -110,9 +110,13 @@ function letterhead({
 ${type === 'attendance' ? '' : `<p class="note">${words.localTimes}</p>`}\n`;
 }
 
+/** Under the summaries, since after the last table they could end up alone on a page. */
+function signatureLines({ words }: Scope): string {
+  return `<p class="signature"><span>${words.checkedBy}</span><span>${words.signature}</span><span>${words.fields.date}</span></p>\n`;
+}
+
 /** A page for the app to print as a PDF. It loads nothing and runs nothing. */
 export function htmlFormat(scope: Scope, report: Report): Format {
-  const { checkedBy, signature, fields } = scope.words;
   return {
     contentType: 'text/html; charset=utf-8',
     opening: () =>
@@ -120,7 +124,8 @@ export function htmlFormat(scope: Scope, report: Report): Format {
       report
         .summaries()
         .map((summary) => summaryTable(scope, summary))
-        .join(''),
+        .join('') +
+      signatureLines(scope),
     async *section(section, site) {
       yield tableStart(scope, {
         ...section,
@@ -133,6 +138,6 @@ export function htmlFormat(scope: Scope, report: Report): Format {
       }
       yield tableEnd(scope, section, isEmpty);
     },
-    closing: `<footer><span>${checkedBy}</span><span>${signature}</span><span>${fields.date}</span></footer>\n</body></html>\n`,
+    closing: `</body></html>\n`,
   };
 }

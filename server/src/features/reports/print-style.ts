@@ -25,7 +25,7 @@ small { display: block; font-size: 7.5pt; font-weight: normal; }
 .attention td { background: #fee2e2; font-weight: bold; }
 .attention small { color: #111827; }
 .total td { border-top: 1pt solid #111827; font-weight: bold; }
-footer { display: flex; gap: 24pt; padding-top: 44pt; break-before: avoid; break-inside: avoid; }
-footer span { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #111827; color: #4b5563; }
+.signature { display: flex; gap: 24pt; margin: 0 0 20pt; padding-top: 30pt; break-inside: avoid; }
+.signature span { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #111827; color: #4b5563; }
 `;
 }
