@@ -6,9 +6,11 @@ import { TEST_ENV } from './test-server';
 
 type Env = Record<string, string | undefined>;
 
+const BUILT = [process.execPath, packagePath('dist/cli.js')];
+
 /** Runs the built command, so `npm run build` comes first. */
-export function spawnCommand(args: string[], env: Env) {
-  const child = spawn(process.execPath, [packagePath('dist/cli.js'), ...args], {
+export function spawnCommand(args: string[], env: Env, [program, ...first] = BUILT) {
+  const child = spawn(program!, [...first, ...args], {
     env: { PATH: process.env.PATH, ...TEST_ENV, ...env },
   });
   let output = '';
@@ -21,16 +23,18 @@ export function spawnCommand(args: string[], env: Env) {
   return { child, exited, output: () => output };
 }
 
-export const runCommand = (args: string[], env: Env) =>
-  spawnCommand(args, env).exited;
+export const runCommand = (...args: Parameters<typeof spawnCommand>) =>
+  spawnCommand(...args).exited;
 
 /** A server in a process of its own, on DATA_DIR or DATABASE_URL and on the real clock. */
-export async function startServerProcess(env: Env) {
-  const { child, exited, output } = spawnCommand(['serve'], env);
+export async function startServerProcess(env: Env, command = BUILT) {
+  const { child, exited, output } = spawnCommand(['serve'], env, command);
   const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', () => {
+    child.stdout.on('data', function findLink() {
       const link = /Open (http:\S+)\/app\//.exec(output());
-      if (link) resolve(link[1]!);
+      if (!link) return;
+      child.stdout.off('data', findLink);
+      resolve(link[1]!);
     });
     void exited.then(() => reject(new Error(`The server ended:\n${output()}`)));
   });

@@ -12,7 +12,7 @@ import type { Settings } from '../settings';
 import { storageFailure } from './disk';
 import { isFileKey, type FileStore } from './file-store';
 
-function clientFor(settings: Settings): S3Client {
+export function s3Client(settings: Settings): S3Client {
   const { S3_ACCESS_KEY = '', S3_SECRET_KEY = '' } = settings;
   // Its notice about future releases on Node 20 is not for operators: the version is pinned.
   process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
@@ -42,7 +42,7 @@ export async function openS3Store(
   settings: Settings,
   prefix: string,
 ): Promise<FileStore> {
-  const client = clientFor(settings);
+  const client = s3Client(settings);
   const Bucket = settings.S3_BUCKET;
   const everything = { Bucket, Prefix: prefix };
   await client
