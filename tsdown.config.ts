@@ -7,7 +7,8 @@ const workers = readdirSync('server/src', { recursive: true, encoding: 'utf8' })
   .map((file) => [path.basename(file, '.ts'), path.join('server/src', file)]);
 
 /** Every start loads these. Node takes twice as long to find and read their many small files. */
-const BUNDLED = /^(@fastify\/|(drizzle-orm|fastify|fastify-type-provider-zod|file-type|jose|pg|pino|rate-limiter-flexible|zod)(\/|$))/;
+const BUNDLED =
+  /^(@fastify\/|(drizzle-orm|fastify|fastify-type-provider-zod|file-type|jose|pg|pino|rate-limiter-flexible|zod)(\/|$))/;
 
 export default defineConfig({
   entry: { cli: 'server/src/cli.ts', ...Object.fromEntries(workers) },

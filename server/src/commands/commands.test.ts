@@ -41,69 +41,76 @@ test('a backup without the sign-in settings does not pass the demo off as the re
   ).toEqual(said(1, 'DATA_DIR holds real records'));
 });
 
-test('a working day: a second server, a plan, a backup, a kill and a clean stop', { timeout: 240_000 }, async () => {
-  const env = { DATA_DIR: scratchFolder() };
-  const first = await scratchServer(env);
-  const load = await writeLoad([first.url]);
-  const { business, owner } = load.cafe;
-  await load.progress();
+test(
+  'a working day: a second server, a plan, a backup, a kill and a clean stop',
+  { timeout: 240_000 },
+  async () => {
+    const env = { DATA_DIR: scratchFolder() };
+    const first = await scratchServer(env);
+    const load = await writeLoad([first.url]);
+    const { business, owner } = load.cafe;
+    await load.progress();
 
-  const file = path.join(scratchFolder(), 'cafe.tar');
-  const beforeBackup = structuredClone(load.acknowledged);
-  expect(await runCommand(['backup', file], env)).toEqual(said(0, 'Wrote'));
-  await first.kill();
-  await load.stop();
-  expect(load.failures).toEqual([]);
-  expect(fs.statSync(file).mode & 0o777).toBe(0o600);
-  expect(fs.readdirSync(path.dirname(file))).toEqual(['cafe.tar']);
+    const file = path.join(scratchFolder(), 'cafe.tar');
+    const beforeBackup = structuredClone(load.acknowledged);
+    expect(await runCommand(['backup', file], env)).toEqual(said(0, 'Wrote'));
+    await first.kill();
+    await load.stop();
+    expect(load.failures).toEqual([]);
+    expect(fs.statSync(file).mode & 0o777).toBe(0o600);
+    expect(fs.readdirSync(path.dirname(file))).toEqual(['cafe.tar']);
 
-  const second = await scratchServer(env);
-  owner.url = second.url;
-  expect(await runCommand([], env)).toEqual(
-    said(1, 'Another server is already using the data folder'),
-  );
-  expect(await runCommand(['plan', business.id, 'Paid'], env)).toEqual(
-    said(0, 'Test café is on the paid plan'),
-  );
-  expect(await owner.get(`/businesses/${business.id}`)).toMatchObject({
-    plan: 'paid',
-  });
-  const control = path.join(env.DATA_DIR, 'demo', 'control.json');
-  const { port } = JSON.parse(fs.readFileSync(control, 'utf8'));
-  expect(fs.statSync(control).mode & 0o777).toBe(0o600);
-  expect((await fetch(`http://127.0.0.1:${port}`)).status).toBe(401);
-  expect((await owner.get('/openapi.json')).paths).toHaveProperty('/health');
+    const second = await scratchServer(env);
+    owner.url = second.url;
+    expect(await runCommand([], env)).toEqual(
+      said(1, 'Another server is already using the data folder'),
+    );
+    expect(await runCommand(['plan', business.id, 'Paid'], env)).toEqual(
+      said(0, 'Test café is on the paid plan'),
+    );
+    expect(await owner.get(`/businesses/${business.id}`)).toMatchObject({
+      plan: 'paid',
+    });
+    const control = path.join(env.DATA_DIR, 'demo', 'control.json');
+    const { port } = JSON.parse(fs.readFileSync(control, 'utf8'));
+    expect(fs.statSync(control).mode & 0o777).toBe(0o600);
+    expect((await fetch(`http://127.0.0.1:${port}`)).status).toBe(401);
+    expect((await owner.get('/openapi.json')).paths).toHaveProperty('/health');
 
-  // The server stops with a socket open and a clock-in half sent.
-  const { staff, manager, location } = await newCafe(second);
-  const socket = await manager.listen(location.id);
-  const event = { id: randomUUID(), location_id: location.id, type: 'in' };
-  const request = http.request(`${second.url}/clock-events`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${staff.token}`,
-      'content-type': 'application/json',
-      expect: '100-continue',
-    },
-  });
-  await once(request, 'continue');
-  const stopped = second.stop();
-  await socket.closed;
-  request.end(JSON.stringify({ ...event, ...fixAt(40) }));
-  expect((await once(request, 'response'))[0].statusCode).toBe(200);
-  expect((await stopped).code).toBe(0);
-  load.acknowledged.events.push(event.id);
-  await expectStored(env, load.acknowledged);
+    // The server stops with a socket open and a clock-in half sent.
+    const { staff, manager, location } = await newCafe(second);
+    const socket = await manager.listen(location.id);
+    const event = { id: randomUUID(), location_id: location.id, type: 'in' };
+    const request = http.request(`${second.url}/clock-events`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${staff.token}`,
+        'content-type': 'application/json',
+        expect: '100-continue',
+      },
+    });
+    await once(request, 'continue');
+    const stopped = second.stop();
+    await socket.closed;
+    request.end(JSON.stringify({ ...event, ...fixAt(40) }));
+    expect((await once(request, 'response'))[0].statusCode).toBe(200);
+    expect((await stopped).code).toBe(0);
+    load.acknowledged.events.push(event.id);
+    await expectStored(env, load.acknowledged);
 
-  const restored = { DATA_DIR: scratchFolder() };
-  expect(
-    await runCommand(['restore', file], { ...restored, APPLE_BUNDLE_ID: 'a.b' }),
-  ).toEqual(said(1, 'This is a backup of a demo'));
-  expect(await runCommand(['restore', file], restored)).toEqual(
-    said(0, 'Restored'),
-  );
-  await expectStored(restored, beforeBackup);
-  expect(await runCommand(['businesses'], restored)).toEqual(
-    said(0, `${business.id}  free        5  Test café (Ona Owner)`),
-  );
-});
+    const restored = { DATA_DIR: scratchFolder() };
+    expect(
+      await runCommand(['restore', file], {
+        ...restored,
+        APPLE_BUNDLE_ID: 'a.b',
+      }),
+    ).toEqual(said(1, 'This is a backup of a demo'));
+    expect(await runCommand(['restore', file], restored)).toEqual(
+      said(0, 'Restored'),
+    );
+    await expectStored(restored, beforeBackup);
+    expect(await runCommand(['businesses'], restored)).toEqual(
+      said(0, `${business.id}  free        5  Test café (Ona Owner)`),
+    );
+  },
+);

@@ -35,7 +35,12 @@ test('the log tells what happened to whom, and holds no token, code or coordinat
       expect.arrayContaining(
         [
           { level: 'debug', route: '/invites/redeem', status: 200 },
-          { level: 'info', ...ofClocking, status: 422, refusal: 'outside_site' },
+          {
+            level: 'info',
+            ...ofClocking,
+            status: 422,
+            refusal: 'outside_site',
+          },
           { level: 'info', ...ofClocking, status: 500 },
           { level: 'error', err: expect.objectContaining({ code: '23502' }) },
         ].map((fields) => expect.objectContaining(fields)),

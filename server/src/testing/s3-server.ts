@@ -31,7 +31,9 @@ export async function startS3() {
   };
   const identity = {
     name: 'server',
-    credentials: [{ accessKey: env.S3_ACCESS_KEY, secretKey: env.S3_SECRET_KEY }],
+    credentials: [
+      { accessKey: env.S3_ACCESS_KEY, secretKey: env.S3_SECRET_KEY },
+    ],
     actions: ['Admin', 'Read', 'Write', 'List'],
   };
   fs.writeFileSync(

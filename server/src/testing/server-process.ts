@@ -9,7 +9,11 @@ type Env = Record<string, string | undefined>;
 const BUILT = [process.execPath, packagePath('dist/cli.js')];
 
 /** Runs the built command, so `npm run build` comes first. */
-export function spawnCommand(args: string[], env: Env, [program, ...first] = BUILT) {
+export function spawnCommand(
+  args: string[],
+  env: Env,
+  [program, ...first] = BUILT,
+) {
   const child = spawn(program!, [...first, ...args], {
     env: { PATH: process.env.PATH, ...TEST_ENV, ...env },
   });

@@ -138,8 +138,13 @@ export async function expectStored(
         where tasks.state = 'done' and photo_required and media.state is distinct from 'attached'`),
     ).toEqual([]);
     // Decoding fails on a missing or cut-off file.
-    for (const key of await values(`select key from media where kind = 'photo'`))
-      await sharp((await files.get(key))!).resize(8).raw().toBuffer();
+    for (const key of await values(
+      `select key from media where kind = 'photo'`,
+    ))
+      await sharp((await files.get(key))!)
+        .resize(8)
+        .raw()
+        .toBuffer();
   } finally {
     await connection.close();
   }

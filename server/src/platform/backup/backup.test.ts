@@ -61,8 +61,7 @@ const restore = async (file: string, storage: Storage) =>
 /** A copy of the older backup with a right checksum, and each entry passed through `change`. */
 async function altered(name: string, change: (entry: Entry) => Entry[]) {
   async function* entries() {
-    for await (const entry of readArchive(older))
-      yield* change(entry);
+    for await (const entry of readArchive(older)) yield* change(entry);
   }
   await writeArchive(inFolder(name), entries());
   return inFolder(name);
@@ -155,7 +154,9 @@ describe('a restore', () => {
     expect(await storedFormat(target.pool)).toBe(DATABASE_FORMAT);
     const users = 'select * from users order by id';
     expect(await target.sql(users)).toEqual(await source.sql(users));
-    await expect(restore(older, target)).rejects.toThrow('already holds records');
+    await expect(restore(older, target)).rejects.toThrow(
+      'already holds records',
+    );
   });
 
   test('of an older backup refuses the empty tables of a later release', async () => {
@@ -184,12 +185,16 @@ describe('a restore', () => {
        where contype = 'f' order by 1, 2`,
     ])
       expect(await target.sql(check)).toEqual(await source.sql(check));
-    await expect(target.sql('delete from hens')).rejects.toThrow('never change');
+    await expect(target.sql('delete from hens')).rejects.toThrow(
+      'never change',
+    );
   });
 });
 
 test('a database from a newer release is refused', async () => {
-  await target.sql(`insert into drizzle.__drizzle_migrations (hash) values ('next')`);
+  await target.sql(
+    `insert into drizzle.__drizzle_migrations (hash) values ('next')`,
+  );
   await expect(migrateDatabase(target.connection.db)).rejects.toThrow(
     `The database has format ${DATABASE_FORMAT + 1}, from a newer release`,
   );

@@ -54,7 +54,9 @@ test('a transaction that swallows a failed statement does not report success', a
 test('each minute it checkpoints, and vacuums the tables that changed', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   const stop = await startJobs(connection.upkeep, {} as Services);
-  await query(`insert into notes (text) select 'bulk' from generate_series(1, 500)`);
+  await query(
+    `insert into notes (text) select 'bulk' from generate_series(1, 500)`,
+  );
   await query(`delete from notes where text = 'bulk'`);
   const [{ written }] = await query('select pg_current_wal_lsn() as written');
   await vi.advanceTimersByTimeAsync(60_000);

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { opendir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { makeFolder, nullIfMissing, requireRoom, syncPath } from './disk';
+import {
+  makeFolder,
+  nullIfMissing,
+  requireRoom,
+  storageFailure,
+  syncPath,
+} from './disk';
 import { isFileKey, type FileStore } from './file-store';
 
 export function folderStore(folder: string): FileStore {
@@ -12,15 +18,19 @@ export function folderStore(folder: string): FileStore {
 
   return {
     async put(key, bytes) {
+      const file = fileOf(key);
       await makeFolder(folder);
       await requireRoom(folder, bytes.length);
       // Renamed into place, so that a crash never leaves half a file under the key.
       const partial = path.join(folder, `.${randomUUID()}`);
       try {
         await writeFile(partial, bytes, { flush: true });
-        await rename(partial, fileOf(key));
-      } finally {
+        await rename(partial, file);
+      } catch (error) {
         await rm(partial, { force: true });
+        throw storageFailure(
+          `Cannot store a file: ${(error as Error).message}`,
+        );
       }
       await syncPath(folder);
     },
