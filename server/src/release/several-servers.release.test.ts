@@ -177,7 +177,7 @@ test('a business moves up to PostgreSQL and S3, and a backup under load brings i
   const urls = [small.url];
   const load = await writeLoad(urls);
   await load.progress();
-  await small.stop();
+  await small.kill();
   await succeeds(['backup', file('up.tar')], embedded);
 
   const shared = await sharedStorage();

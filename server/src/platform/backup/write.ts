@@ -32,7 +32,7 @@ interface Source {
 const FILES_IN_USE = `select key from media where state = 'attached'`;
 
 /**
- * The records are one snapshot. A file is stored before the record that names it and never
+ * The records are one snapshot. A file is stored before a record may use it, and never
  * changes, so listing the files afterwards finds them all. Those that it does not are `missing`.
  */
 export async function writeBackup(
