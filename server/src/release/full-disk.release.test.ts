@@ -94,7 +94,7 @@ test.runIf(findOnPath('prlimit'))(
       execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
     const load = await writeLoad([server.url]);
 
-    for (const _outage of [1, 2]) {
+    for (let outage = 0; outage < 2; outage += 1) {
       await load.progress();
       limitFiles('1000');
       await expect

@@ -88,7 +88,7 @@ test('a crash of PostgreSQL gives errors, and the servers recover with their liv
   const socket = await at(other, manager).listen(location.id);
   const load = await writeLoad([one.url, other.url]);
 
-  for (const _crash of [1, 2, 3]) {
+  for (let crash = 0; crash < 3; crash += 1) {
     await load.progress();
     postgres.halt();
     expect(outcome(await staff.send('GET', '/health'))).toBe('503 unavailable');
