@@ -18,4 +18,6 @@ export default defineConfig({
   fixedExtension: false,
   clean: ['dist/*.js'],
   logLevel: 'warn',
+  // An import that is not installed is only a warning, and would fail at start.
+  failOnWarn: true,
 });
