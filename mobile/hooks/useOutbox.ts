@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useMe } from '@/contexts/AccountContext';
 import { newId } from '@/services/ids';
 import { outboxOf, type Outbox } from '@/services/outbox';
-import type { Action, Item, Kind } from '@/services/outbox/entries';
+import type { Action, Item, Kind, NewEntry } from '@/services/outbox/entries';
 import type { Contents } from '@/services/outbox/queue';
 import { serverNow } from '@/services/serverClock';
 import { useObservable } from './useObservable';
@@ -26,12 +26,14 @@ export function useOutboxItems<Of extends Kind>(kind: Of): Item<Of>[] {
 }
 
 export type Enqueue = (
-  action: Action & { location_id: string; title: string; id?: string },
+  action: Action &
+    Pick<NewEntry, 'location_id' | 'title'> &
+    Partial<Pick<NewEntry, 'id' | 'at'>>,
 ) => Promise<void>;
 
 /** Resolves once the action is safe on the phone, and fails with `not_saved` if it is not. */
 export function useEnqueue(): Enqueue {
   const { queue } = useOutbox();
-  return ({ id = newId(), ...action }) =>
-    queue.add({ ...action, id, at: toIso(serverNow()) });
+  return ({ id = newId(), at = toIso(serverNow()), ...action }) =>
+    queue.add({ ...action, id, at });
 }

@@ -4,9 +4,10 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { hasCode } from '@/services/apiError';
 import { withUnsentWork, type ShownTask } from '@/services/outbox/overlay';
 import type { QueryTraits } from '@/services/queryCache';
 import { findCachedTask, TASK_KEYS } from '@/services/taskCache';
@@ -45,14 +46,31 @@ export function useTaskList(
   });
 }
 
-/** Starts from whichever list or agenda on the phone holds the task. */
+export const isOutOfReach = (error: unknown): boolean =>
+  hasCode(error, 'forbidden', 'not_found', 'malformed');
+
+/** Starts from the freshest list or agenda on the phone that holds the task. */
 export function useTask(id: string): UseQueryResult<TaskDetail> {
   const client = useQueryClient();
+
+  useLayoutEffect(() => {
+    const queryKey = [TASK_KEYS.detail, id];
+    const cached = findCachedTask(client, id);
+    if (cached)
+      client.setQueryData(queryKey, cached.task, {
+        updatedAt: cached.updatedAt,
+      });
+    return () => {
+      if (isOutOfReach(client.getQueryState(queryKey)?.error))
+        client.removeQueries({ queryKey });
+    };
+  }, [client, id]);
+
   return useQuery({
     queryKey: [TASK_KEYS.detail, id],
     queryFn: () => fetchTask(id),
     initialData: () => findCachedTask(client, id)?.task,
-    initialDataUpdatedAt: () => findCachedTask(client, id)?.updatedAt,
+    initialDataUpdatedAt: 0,
     meta,
   });
 }

@@ -1,4 +1,9 @@
-/** What the Tasks tab can be opened with. */
-export type TasksTabParams = undefined;
+import type { ListFilter } from '@/services/tasks';
 
-export type TasksRoutes = Record<never, never>;
+/** What the Tasks tab can be opened with. */
+export type TasksTabParams = { filter?: ListFilter } | undefined;
+
+export type TasksRoutes = {
+  Task: { id: string };
+  UnsentWork: undefined;
+};

@@ -44,21 +44,45 @@ export function Checkbox({
   onChange,
   disabled,
   trailing,
-}: ToggleProps & { trailing?: ReactNode }): ReactElement {
+  readOnly,
+}: ToggleProps & {
+  trailing?: ReactNode;
+  /** A record rather than a control: fixed, but not dimmed. */
+  readOnly?: boolean;
+}): ReactElement {
   const styles = useStyles();
+  const rowStyle = useRowStyle();
+  const content = (
+    <>
+      {' '}
+      <View style={[styles.box, value && styles.ticked]}>
+        {value && <Icon name="check" size={18} color="onFill" />}
+      </View>
+      <RowText title={label} detail={detail} />
+      {trailing}
+    </>
+  );
+  if (readOnly)
+    return (
+      <View
+        accessible
+        role="checkbox"
+        aria-checked={value}
+        aria-disabled
+        style={rowStyle}
+      >
+        {content}
+      </View>
+    );
   return (
     <Touch
       role="checkbox"
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={useRowStyle()}
+      style={rowStyle}
     >
-      <View style={[styles.box, value && styles.ticked]}>
-        {value && <Icon name="check" size={18} color="onFill" />}
-      </View>
-      <RowText title={label} detail={detail} />
-      {trailing}
+      {content}
     </Touch>
   );
 }

@@ -12,7 +12,7 @@ export const outbox = {
   emptyTitle: 'Everything is sent',
   emptyMessage: 'What you do without a connection waits here.',
   held: 'Waits for a step that was not sent.',
-  openTask: 'Open task',
+  open: 'Open',
   discardTitle: 'Discard this work?',
   discardMessage: 'It will not be sent and cannot be brought back.',
   signOutWarning_one:

@@ -61,7 +61,7 @@ export const tasks = {
     more: 'Show {{count}} more',
     clear: 'Nothing more is due today.',
   },
-  steps: { optional: 'Optional', skipped: 'Not ticked' },
+  steps: { optional: 'Optional', required: 'Required' },
   complete: {
     button: 'Complete',
     needsSteps_one: 'Tick {{count}} more required step to complete this task',
@@ -70,7 +70,6 @@ export const tasks = {
     needsPhoto: 'Add a photo to complete this task',
     uploading: 'Sending the photo: {{percent}}%',
     waiting: 'Saved on this device. It goes as soon as it can.',
-    held: 'Waits for the step that was not sent.',
   },
   proof: {
     take: 'Take photo',
@@ -78,7 +77,6 @@ export const tasks = {
     required: 'Proof is required',
     retake: 'Retake',
     remove: 'Remove',
-    removeTitle: 'Remove this photo?',
     draft: 'Goes with the task when you complete it.',
     open: 'Open the photo of {{title}}',
     failed: 'Couldn’t load the photo',
@@ -91,7 +89,6 @@ export const tasks = {
     notClockedIn: 'not clocked in',
   },
   camera: {
-    title: 'Camera',
     shutter: 'Take the picture',
     torch: 'Torch',
     use: 'Use photo',

@@ -14,7 +14,7 @@ export const outbox = {
   emptyTitle: 'Viskas išsiųsta',
   emptyMessage: 'Čia laukia tai, ką atliekate be ryšio.',
   held: 'Laukia neišsiųsto žingsnio.',
-  openTask: 'Atverti užduotį',
+  open: 'Atverti',
   discardTitle: 'Atmesti šį įrašą?',
   discardMessage: 'Jis nebus išsiųstas, ir jo atkurti nebus galima.',
   signOutWarning_one:

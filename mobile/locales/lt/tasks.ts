@@ -61,7 +61,7 @@ export const tasks = {
     more: 'Rodyti dar {{count}}',
     clear: 'Šiandien daugiau užduočių nėra.',
   },
-  steps: { optional: 'Neprivaloma', skipped: 'Nepažymėta' },
+  steps: { optional: 'Neprivaloma', required: 'Privaloma' },
   complete: {
     button: 'Užbaigti',
     needsSteps_one: 'Pažymėkite dar {{count}} privalomą žingsnį',
@@ -71,7 +71,6 @@ export const tasks = {
     needsPhoto: 'Norėdami užbaigti, pridėkite nuotrauką',
     uploading: 'Siunčiama nuotrauka: {{percent}} %',
     waiting: 'Išsaugota įrenginyje. Išsiųsime, kai tik bus galima.',
-    held: 'Laukia neišsiųsto žingsnio.',
   },
   proof: {
     take: 'Fotografuoti',
@@ -79,7 +78,6 @@ export const tasks = {
     required: 'Nuotrauka privaloma',
     retake: 'Iš naujo',
     remove: 'Pašalinti',
-    removeTitle: 'Pašalinti šią nuotrauką?',
     draft: 'Bus išsiųsta, kai užbaigsite užduotį.',
     open: 'Atverti nuotrauką: {{title}}',
     failed: 'Nepavyko įkelti nuotraukos',
@@ -92,7 +90,6 @@ export const tasks = {
     notClockedIn: 'ne pamainos metu',
   },
   camera: {
-    title: 'Kamera',
     shutter: 'Nufotografuoti',
     torch: 'Žibintuvėlis',
     use: 'Naudoti',

@@ -80,6 +80,11 @@ export function isOvertaken(refusal: Refusal | undefined): boolean {
   );
 }
 
+/** Only another photo helps. */
+export function needsRetake(refusal: Refusal | undefined): boolean {
+  return /^(photo|file)_|^too_large$/.test(refusal?.code ?? '');
+}
+
 /** A refused tick holds the later ticks of its step, and the completion. */
 export function withStatus(entries: readonly Entry[]): Item[] {
   const stuck = new Set<string | null>();
@@ -95,4 +100,19 @@ export function withStatus(entries: readonly Entry[]): Item[] {
     if (step) stuck.add(step).add(attempt);
     return { ...entry, status: 'refused' };
   });
+}
+
+export type Group = [Item, ...Item[]];
+
+/** Entries of one attempt that were refused for one reason are shown, and settled, together. */
+export function groupByRefusal(items: readonly Item[]): Group[] {
+  const groups = new Map<string, Group>();
+  for (const item of items) {
+    const attempt = attemptOf(item);
+    const key = attempt && item.refusal ? attempt + item.refusal.code : item.id;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
 }

@@ -1,8 +1,11 @@
+import { UNUSED_UPLOAD_DAYS } from '@shift-staff/core/media/limits';
+import { DAY_MS, toMs } from '@shift-staff/core/shared/time';
 import { request } from '../api';
 import { ApiError } from '../apiError';
 import { dropKeptFile, keptFileUri } from '../keptFiles';
 import { uploadMedia } from '../media';
 import { onStorageChangedElsewhere } from '../otherTabs';
+import { serverNow } from '../serverClock';
 import { textStorage } from '../storage';
 import { Queue } from './queue';
 import { Sender, type Timer, type Transport } from './sender';
@@ -29,12 +32,27 @@ function transportFor(asUser: string): Transport {
   };
 }
 
+/** A photo whose task was never completed would otherwise stay for ever. */
+async function dropAbandonedPhotos(queue: Queue): Promise<void> {
+  const before = serverNow() - UNUSED_UPLOAD_DAYS * DAY_MS;
+  const abandoned = queue.contents
+    .get()
+    .items.filter(({ kind, at }) => kind === 'photo' && toMs(at) < before);
+  await queue.discard(abandoned.map(({ id }) => id));
+}
+
 function openOutbox(userId: string): Outbox {
   const queue = new Queue(new EntryStore(textStorage, userId), dropKeptFile);
-  // The next change reads again, and reports the failure to the person.
-  const load = (): void => void queue.load().catch(() => undefined);
-  load();
-  onStorageChangedElsewhere(OUTBOX_PREFIX, load);
+  // If reading fails, the next change reads again and tells the person.
+  const ignore = (): void => undefined;
+  queue
+    .load()
+    .then(() => dropAbandonedPhotos(queue))
+    .catch(ignore);
+  onStorageChangedElsewhere(
+    OUTBOX_PREFIX,
+    () => void queue.load().catch(ignore),
+  );
   return { queue, sender: new Sender(queue, transportFor(userId), after) };
 }
 

@@ -1,0 +1,74 @@
+import type { TaskDetail } from '@shift-staff/core/tasks/schemas';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Button,
+  Icon,
+  Row,
+  SectionTitle,
+  Stack,
+  Text,
+  Touch,
+} from '@/components/kit';
+import { useBoxStyle } from '@/components/kit/Field';
+import { RefusalNote } from '@/components/outbox/RefusalNote';
+import { StatusPill } from '@/components/outbox/StatusPill';
+import { useMe } from '@/contexts/AccountContext';
+import { useTaskWords } from '@/hooks/useTaskWords';
+import type { Item } from '@/services/outbox/entries';
+import { withUnsentComments } from '@/services/outbox/overlay';
+import { SPACE } from '@/theme';
+
+/** A long thread is drawn only on request, so that it never slows a tick. */
+const LATEST = 20;
+
+interface Props {
+  saved: TaskDetail;
+  items: readonly Item[];
+  show: (text: string) => string;
+  onWrite: () => void;
+}
+
+export function Comments({ saved, items, show, onWrite }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { moment } = useTaskWords();
+  const [showsAll, setShowsAll] = useState(false);
+  const comments = withUnsentComments(saved.comments, items, useMe().user);
+  const hidden = showsAll ? 0 : Math.max(0, comments.length - LATEST);
+  return (
+    <>
+      <SectionTitle title={t('tasks.comments.title')} />
+      {saved.comment_count > saved.comments.length && (
+        <Text variant="secondary">{t('tasks.comments.notLoaded')}</Text>
+      )}
+      {hidden > 0 && (
+        <Button
+          variant="link"
+          label={t('tasks.home.more', { count: hidden })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {comments.slice(hidden).map((comment) => (
+        <Stack key={comment.id} gap={SPACE.sm}>
+          <Row align="flex-start">
+            <Avatar name={comment.author_name} size={32} />
+            <Stack grow gap={0}>
+              <Text variant="caption">
+                {comment.author_name} ·{' '}
+                {moment(comment.created_at, comment.received_at)}
+              </Text>
+              <Text selectable>{show(comment.body)}</Text>
+            </Stack>
+            <StatusPill status={comment.status} />
+          </Row>
+          <RefusalNote items={items.filter(({ id }) => id === comment.id)} />
+        </Stack>
+      ))}
+      <Touch onPress={onWrite} style={useBoxStyle(false)}>
+        <Icon name="message-circle" />
+        <Text color="muted">{t('tasks.comments.label')}</Text>
+      </Touch>
+    </>
+  );
+}

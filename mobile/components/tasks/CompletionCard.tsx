@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Card, Row, Stack } from '@/components/kit';
+import { StatusPill } from '@/components/outbox/StatusPill';
+import { ProofPhoto } from '@/components/proof/ProofPhoto';
+import { useKeptPhoto } from '@/hooks/useKeptPhoto';
+import { useTaskWords } from '@/hooks/useTaskWords';
+import type { ShownTask } from '@/services/outbox/overlay';
+import { SPACE } from '@/theme';
+import { CompletionText } from './CompletionText';
+
+/** The proof of a finished task: from the server, or from this phone while it is on its way. */
+export function CompletionCard({ task }: { task: ShownTask }): ReactElement {
+  const words = useTaskWords();
+  const localUri = useKeptPhoto(task.completing?.photo) ?? undefined;
+  return (
+    <Card flush>
+      {(task.photo_key ?? localUri) && (
+        <ProofPhoto
+          mediaKey={task.photo_key}
+          localUri={localUri}
+          title={task.title}
+          caption={words.doneBy(task)}
+        />
+      )}
+      <Row style={{ padding: SPACE.lg }}>
+        <Stack grow gap={2}>
+          <CompletionText completion={task} />
+        </Stack>
+        <StatusPill status={task.completing?.status} />
+      </Row>
+    </Card>
+  );
+}

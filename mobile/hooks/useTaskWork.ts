@@ -1,0 +1,88 @@
+import {
+  completionBlocker,
+  type CompletionBlocker,
+} from '@shift-staff/core/tasks/progress';
+import type { TaskStep } from '@shift-staff/core/tasks/schemas';
+import { useEffect, useMemo } from 'react';
+import { showError } from '@/contexts/feedback';
+import { buzz } from '@/services/haptics';
+import { newId } from '@/services/ids';
+import { dropKeptFile } from '@/services/keptFiles';
+import { needsRetake } from '@/services/outbox/entries';
+import type { ShownTask } from '@/services/outbox/overlay';
+import { keepPhoto } from '@/services/photos';
+import { useKeptPhoto } from './useKeptPhoto';
+import { useEnqueue, useOutbox } from './useOutbox';
+
+export interface TaskWork {
+  /** The photo that the completion will carry, if there is a usable one. */
+  photoUri: string | undefined;
+  photoIsLost: boolean;
+  blocker: CompletionBlocker | null;
+  tick: (step: TaskStep, done: boolean) => void;
+  comment: (body: string) => Promise<void>;
+  attachPhoto: (cameraUri: string) => Promise<void>;
+  complete: () => void;
+}
+
+/** A photo is no use once its task is finished or has been sent back. */
+function useDroppingOfNeedlessPhotos({ items, draft }: ShownTask): void {
+  const { queue } = useOutbox();
+  const needless = items.find(
+    (item) => item.kind === 'photo' && item !== draft,
+  );
+  useEffect(() => {
+    if (needless) queue.discard([needless.id]).catch(showError);
+  }, [queue, needless]);
+}
+
+/** What a person does to a task. All of it goes through the outbox. */
+export function useTaskWork(task: ShownTask): TaskWork {
+  const enqueue = useEnqueue();
+  const { id: task_id, location_id, title, attempt, draft } = task;
+  const about = { task_id, location_id, title };
+  // One id for each attempt, so that a double tap completes once.
+  const fresh = useMemo(
+    () => ({ task_id, attempt, id: newId() }),
+    [task_id, attempt],
+  );
+  const id = draft?.id ?? fresh.id;
+
+  const taken = needsRetake(draft?.refusal) ? null : (draft?.photo ?? null);
+  const uri = useKeptPhoto(taken);
+  const photo = uri ? taken : null;
+  useDroppingOfNeedlessPhotos(task);
+
+  return {
+    photoUri: uri ?? undefined,
+    photoIsLost: taken !== null && uri === null,
+    blocker: completionBlocker(task, photo !== null),
+    tick: ({ id: step_id, text: step }, done) =>
+      void enqueue({
+        kind: 'tick',
+        ...about,
+        attempt,
+        step_id,
+        step,
+        done,
+      }).catch(showError),
+    comment: (body) => enqueue({ kind: 'comment', ...about, body }),
+    async attachPhoto(cameraUri) {
+      const kept = await keepPhoto(cameraUri);
+      try {
+        await enqueue({ kind: 'photo', ...about, id, attempt, photo: kept });
+      } catch (error) {
+        await dropKeptFile(kept.id);
+        throw error;
+      }
+    },
+    complete: () =>
+      void enqueue({
+        kind: 'completion',
+        ...about,
+        id,
+        attempt,
+        photo: uri === null ? null : taken,
+      }).then(() => buzz('success'), showError),
+  };
+}
