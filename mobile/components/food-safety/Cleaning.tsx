@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, GroupLabel, List, Loaded, Text } from '@/components/kit';
+import { Button, GroupLabel, List, Loaded } from '@/components/kit';
 import { RecurringCard } from '@/components/planning/RecurringCard';
+import { TaskCard } from '@/components/tasks/TaskCard';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTaskTemplates } from '@/hooks/usePlanning';
@@ -41,11 +42,7 @@ export function Cleaning(): ReactElement {
       query={query}
       items={query.items}
       groupOf={() => t('foodSafety.toDo')}
-      renderItem={(task) => (
-        <Card>
-          <Text variant="strong">{task.title}</Text>
-        </Card>
-      )}
+      renderItem={(task) => <TaskCard task={task} />}
       header={isManager && <Schedules />}
       empty={{
         icon: 'droplet',

@@ -6,7 +6,7 @@ import { StatusPill } from '@/components/outbox/StatusPill';
 import { askForText } from '@/contexts/feedback';
 import { useDegrees } from '@/hooks/useDegrees';
 import type { ShownReading } from '@/hooks/useFoodSafety';
-import { useOutbox } from '@/hooks/useOutbox';
+import { useEnqueue } from '@/hooks/useOutbox';
 import type { Item } from '@/services/outbox/entries';
 import { SPACE } from '@/theme';
 import { EntryFacts } from './EntryFacts';
@@ -14,7 +14,7 @@ import { EntryFacts } from './EntryFacts';
 /** A range that was narrowed while the phone was offline asks for a note after the fact. */
 function RefusedReading({ item }: { item: Item<'reading'> }): ReactElement {
   const { t } = useTranslation();
-  const { queue } = useOutbox();
+  const enqueue = useEnqueue();
   const { id, at, kind, title, location_id, equipment_id, value_c } = item;
   const addNote = {
     label: t('foodSafety.addNote'),
@@ -25,7 +25,7 @@ function RefusedReading({ item }: { item: Item<'reading'> }): ReactElement {
         label: t('foodSafety.correctiveNote'),
         confirmLabel: t('common.send'),
         submit: (corrective_note) =>
-          queue.add({
+          enqueue({
             id,
             at,
             kind,
