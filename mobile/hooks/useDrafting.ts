@@ -24,6 +24,8 @@ export interface Drafting<Result> extends DraftingControl {
   fromVoice: (draft: FromUpload<Result>) => void;
   fromFile: (file: SourceFile, draft: FromUpload<Result>) => void;
   fail: (error: unknown) => void;
+  /** Forgets how the last draft went. */
+  reset: () => void;
 }
 
 /** Takes words, a recording or a file through to a draft, one at a time, while the form stays usable. */
@@ -108,6 +110,7 @@ export function useDrafting<Result>(
     isBusy: !['idle', 'drafted', 'failed'].includes(state.stage),
     cancel: () => running.current?.abort(),
     fail: (error) => setState({ stage: 'failed', error }),
+    reset: () => setState({ stage: 'idle' }),
     fromText,
     fromFile: (file, draft) =>
       void run((signal) => uploaded(file, draft, signal)),

@@ -8,6 +8,7 @@ import { useAiCapabilities } from './useAiCapabilities';
 export interface Speech {
   /** The server has said that it understands no speech. */
   isOff: boolean;
+  language: Language;
   /** Says which language to speak, if it is not the app's. */
   advice?: string;
   wordsIn: (key: string, signal: AbortSignal) => Promise<string>;
@@ -21,6 +22,7 @@ export function useSpeech(purpose: Transcription['purpose']): Speech {
   const language = understood.includes(own) ? own : (understood[0] ?? own);
   return {
     isOff: understood.length === 0,
+    language,
     advice: language === own ? undefined : t(`voice.speakIn.${language}`),
     wordsIn: async (key, signal) =>
       (await transcribe({ location_id, key, language, purpose }, signal)).text,

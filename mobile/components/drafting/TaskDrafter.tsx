@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, IconButton, Text } from '@/components/kit';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
-import { useDrafting } from '@/hooks/useDrafting';
+import type { Drafting } from '@/hooks/useDrafting';
 import { useSpeech } from '@/hooks/useSpeech';
 import { draftTask } from '@/services/ai';
 import { DraftingStatus } from './DraftingStatus';
@@ -13,18 +13,17 @@ interface Props {
   /** What was typed or heard. It stays on show, since a misheard word can give a plausible wrong deadline. */
   sentence: string;
   onSentence: (sentence: string) => void;
-  onDraft: (draft: TaskDraft) => unknown;
+  drafting: Drafting<TaskDraft>;
 }
 
 export function TaskDrafter({
   sentence,
   onSentence,
-  onDraft,
+  drafting,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const location_id = useWorkplace().location.id;
   const speech = useSpeech('task');
-  const drafting = useDrafting(onDraft);
 
   const record = (): void =>
     drafting.fromVoice(async (key, signal) => {
@@ -37,17 +36,22 @@ export function TaskDrafter({
       draftTask({ location_id, text: sentence }, signal),
     );
 
+  const canFillIn = ['idle', 'failed'].includes(drafting.state.stage);
+
   return (
     <Card stripe="green">
       <Field
         multiline
         lines={2}
         label={t(speech.isOff ? 'voice.typeIt' : 'voice.sayIt')}
-        placeholder={t('voice.example')}
+        placeholder={t('voice.example', { lng: speech.language })}
         value={sentence}
         maxLength={TASK_SENTENCE_MAX_LENGTH}
         readOnly={drafting.isBusy}
-        onChangeText={onSentence}
+        onChangeText={(text) => {
+          onSentence(text);
+          drafting.reset();
+        }}
         trailing={
           !speech.isOff && (
             <IconButton
@@ -64,7 +68,7 @@ export function TaskDrafter({
       {speech.isOff && <Text variant="caption">{t('voice.off')}</Text>}
       {speech.advice && <Text variant="caption">{speech.advice}</Text>}
       <DraftingStatus drafting={drafting} drafted={t('voice.taskDrafted')} />
-      {sentence.trim() !== '' && !drafting.isBusy && (
+      {sentence.trim() !== '' && canFillIn && (
         <Button
           variant="secondary"
           icon="corner-right-down"

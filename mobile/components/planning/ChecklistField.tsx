@@ -1,4 +1,4 @@
-import type { TaskStep } from '@shift-staff/core/tasks/schemas';
+import type { Task } from '@shift-staff/core/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FieldFrame, Row, Select, Stack, Text } from '@/components/kit';
@@ -12,18 +12,21 @@ const NONE = '';
 
 interface Props {
   form: TaskForm;
-  /** The steps already copied into the task being edited. */
-  steps: TaskStep[];
+  /** The task being edited, which has its own copy of the steps. */
+  task?: Task;
 }
 
-export function ChecklistField({ form, steps }: Props): ReactElement {
+export function ChecklistField({ form, task }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const checklists = useChecklists();
   const label = t('planning.checklist');
+  const steps = task?.steps ?? [];
   const ownSteps = t('planning.steps', { count: steps.length });
 
-  if (steps.some((step) => step.done_at !== null))
+  // Someone may tick a step while another checklist is already chosen here; that choice must stay undoable.
+  const isUnchanged = form.values.checklist_id === task?.checklist_id;
+  if (isUnchanged && steps.some((step) => step.done_at !== null))
     return (
       <FieldFrame label={label} hint={t('planning.stepsStarted')}>
         <Text>{ownSteps}</Text>

@@ -9,7 +9,7 @@ export const ask = {
     'Atsakoma tik pagal padalinio „{{location}}“ žinyną ir nurodoma, iš kurios instrukcijos.',
   try: 'Pavyzdžiui',
   samples: {
-    closing: 'Kaip uždaryti po darbo?',
+    closing: 'Ką daryti uždarant kavinę?',
     allergy: 'Ką daryti, jei klientas alergiškas?',
     sick: 'Ką daryti susirgus?',
   },

@@ -1,3 +1,4 @@
+import type { TaskDraft } from '@shift-staff/core/ai/schemas';
 import { PRIORITIES } from '@shift-staff/core/tasks/choices';
 import {
   DESCRIPTION_MAX_LENGTH,
@@ -24,6 +25,7 @@ import { DeleteButton } from '@/components/planning/DeleteButton';
 import { EditorGate } from '@/components/planning/EditorGate';
 import { SaveFoot } from '@/components/planning/SaveFoot';
 import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
+import { useDrafting } from '@/hooks/useDrafting';
 import { useTaskTemplates } from '@/hooks/usePlanning';
 import { useTaskForm } from '@/hooks/useTaskForm';
 import { useTask } from '@/hooks/useTasks';
@@ -49,12 +51,15 @@ function TaskEditor({
   const { location } = useWorkplace();
   const saved = task ?? template;
   const [sentence, setSentence] = useState('');
+  const drafting = useDrafting((draft: TaskDraft): unknown =>
+    form.suggest(draft),
+  );
   const form = useTaskForm(saved, {
     preset: {
       food_safety: Boolean(params.food_safety),
       repeat: params.recurring || params.food_safety ? 'daily' : 'once',
     },
-    hasOtherChanges: sentence.trim() !== '',
+    hasOtherChanges: sentence.trim() !== '' || drafting.isBusy,
   });
   const { values, change } = form;
 
@@ -79,7 +84,7 @@ function TaskEditor({
         <TaskDrafter
           sentence={sentence}
           onSentence={setSentence}
-          onDraft={form.suggest}
+          drafting={drafting}
         />
       )}
       {template && <Note message={t('planning.appliesAhead')} />}
@@ -90,15 +95,8 @@ function TaskEditor({
         error={form.errorOf('title')}
         onChangeText={(title) => change({ title })}
       />
-      <Field
-        multiline
-        lines={2}
-        label={t('planning.description')}
-        placeholder={t('planning.optional')}
-        value={values.description}
-        maxLength={DESCRIPTION_MAX_LENGTH}
-        onChangeText={(description) => change({ description })}
-      />
+      <AssigneeFields form={form} saved={saved} />
+      <DeadlineFields form={form} isPaused={template?.active === false} />
       <Chips
         showLabel
         label={t('planning.priority')}
@@ -109,9 +107,16 @@ function TaskEditor({
         value={values.priority}
         onChange={(priority) => change({ priority })}
       />
-      <AssigneeFields form={form} saved={saved} />
-      <DeadlineFields form={form} isPaused={template?.active === false} />
-      <ChecklistField form={form} steps={task?.steps ?? []} />
+      <Field
+        multiline
+        lines={2}
+        label={t('planning.description')}
+        placeholder={t('planning.optional')}
+        value={values.description}
+        maxLength={DESCRIPTION_MAX_LENGTH}
+        onChangeText={(description) => change({ description })}
+      />
+      <ChecklistField form={form} task={task} />
       <MenuGroup>
         <SwitchRow
           label={t('planning.photoRequired')}
