@@ -166,7 +166,10 @@ test('a language model translates, and once it is dead the forms still work', as
   open,
 }) => {
   const model = await startModelServer();
-  const server = await startTestServer({ env: { AI_CHAT_URL: model.url } });
+  const server = await startTestServer({
+    env: { AI_CHAT_URL: model.url },
+    logTo: { write: () => undefined },
+  });
   try {
     const { manager, location } = await newCafe(server);
     await manager.patch('/me', { translate_lang: 'lt' });
