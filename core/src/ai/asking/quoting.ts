@@ -1,7 +1,8 @@
 import { type Block, toBlocks, toMarkdown } from '../../handbook/blocks';
-import { stemsOf } from '../../handbook/terms';
+import { stemOf, wordsOf } from '../../handbook/terms';
 import type { AskReply, Citation } from '../schemas';
 import type { Topic } from './topics';
+import { FILLER } from './vocabulary';
 
 export interface Passage {
   procedure_id: string;
@@ -29,6 +30,15 @@ interface Reading {
   quote: Block[];
 }
 
+/** Without filler, whose stems can be those of real words: "kas" is not "kasa". */
+function meaningOf(text: string): Set<string> {
+  return new Set(
+    wordsOf(text)
+      .filter((word) => !FILLER.has(word))
+      .map(stemOf),
+  );
+}
+
 function creditFor({ stem, alternatives }: Topic, stems: Set<string>): number {
   if (stems.has(stem)) return 1;
   return alternatives.some((each) => stems.has(each)) ? SYNONYM_CREDIT : 0;
@@ -37,10 +47,10 @@ function creditFor({ stem, alternatives }: Topic, stems: Set<string>): number {
 function read(passage: Passage, topics: Topic[]): Reading {
   const blocks = toBlocks(passage.text);
   const headings = blocks.filter(({ kind }) => kind === 'heading');
-  const subject = stemsOf(
+  const subject = meaningOf(
     [passage.title, ...headings.map(({ text }) => text)].join(' '),
   );
-  const whole = stemsOf(passage.text);
+  const whole = meaningOf(passage.text);
   const total = topics.reduce((sum, { weight }) => sum + weight, 0);
   const share = (credit: (topic: Topic) => number): number =>
     topics.reduce((sum, topic) => sum + topic.weight * credit(topic), 0) /
@@ -48,7 +58,7 @@ function read(passage: Passage, topics: Topic[]): Reading {
 
   const bySubject = share((topic) => creditFor(topic, subject));
   const lines = blocks.map((block) => {
-    const stems = stemsOf(block.text);
+    const stems = meaningOf(block.text);
     return share((topic) =>
       Math.max(
         creditFor(topic, subject),

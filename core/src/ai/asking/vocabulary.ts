@@ -64,7 +64,7 @@ const SYNONYMS = `clean wash wipe scrub rinse mop sanitise sanitize disinfect
   injury injured hurt accident wound
   cut bleed bleeding
   burn burnt scald
-  fire smoke flames blaze
+  fire flames blaze
   evacuate evacuation exit escape
   broken broke faulty damaged cracked smashed
   spill spilt spillage leak

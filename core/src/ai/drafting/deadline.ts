@@ -25,7 +25,7 @@ export interface Moment {
 const WITHIN = '(?:(?:due )?(?:in|within)(?: the next)?|per|po|uz)';
 const COUNT = `(?:(?<count>${NUMBER}) ?|(?<half>half an |pus(?:e |es )?)|(?<more>pusantros )|(?<pair>a couple of |pora |poros )|an? |the )?`;
 const SOON = phrase(
-  String.raw`${WITHIN} ${COUNT}(?:(?<minutes>min(?:s|ut\w+|\.)?)|hours?|hrs?|val(?:and\w+|\.)?)(?<andHalf> and a half)?`,
+  String.raw`${WITHIN} ${COUNT}(?:(?<minutes>min(?:s|u[tc]\w+|\.)?)|hours?|hrs?|val(?:and\w+|\.)?)(?<andHalf> and a half)?`,
 );
 const DAYS_AHEAD = phrase(
   `${WITHIN} (?!dien|the )${COUNT}(?:days?|dien(?:u|as|os)|(?<weeks>weeks?|savai(?:te|tes|ciu)))`,

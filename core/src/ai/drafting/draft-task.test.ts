@@ -75,6 +75,7 @@ describe('drafting a task by rules', () => {
     Padavėjams nuvalyti stalus per pusvalandį => Nuvalyti stalus | - | 02-10 10:30 | Padavėjai
     Virtuvei: atitirpinti šaldiklį kitą antradienį 8 val. ryto => Atitirpinti šaldiklį | - | 02-16 08:00 | Virtuvė
     Po dviejų valandų patikrinti tešlą, Eglei => Patikrinti tešlą | - | 02-10 12:00 | Eglė
+    Po 20 minučių išjungti orkaitę => Išjungti orkaitę | - | 02-10 10:20 | -
     Išplauti grindis poryt iki pietų => Išplauti grindis | - | 02-12 12:00 | -
     Iki rytojaus ryto paruošti sumuštinius => Paruošti sumuštinius | - | 02-11 12:00 | -
   `),

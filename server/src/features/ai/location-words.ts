@@ -1,5 +1,5 @@
 import type { Roster } from '@shift-staff/core/ai/drafting/assignee';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
 import { groups, tasks } from '../../platform/database/tables/tasks';
@@ -24,7 +24,9 @@ export async function rosterOf(
     groups: await db
       .select({ id: groups.id, name: groups.name })
       .from(groups)
-      .where(eq(groups.location_id, locationId)),
+      .where(
+        and(eq(groups.location_id, locationId), isNull(groups.deleted_at)),
+      ),
   };
 }
 

@@ -159,7 +159,7 @@ describe('Ask', () => {
           async () => (
             await here!.ask('Fish?'),
             server.sql(
-              'select distinct vector_dims(embedding) as n from procedure_chunks where embedding is not null',
+              "select distinct vector_dims(embedding) as n from procedure_chunks c join procedures p on p.id = c.procedure_id where title <> 'Broken'",
             )
           ),
           { timeout: 20_000 },

@@ -3,10 +3,11 @@ import diagnostics from 'node:diagnostics_channel';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { outcome } from '../../testing/client';
 import { newCafe, vilnius } from '../../testing/fixtures';
+import { upload } from '../../testing/task-fixtures';
 import { startTestServer } from '../../testing/test-server';
 import { SAMPLE_PROCEDURES } from '../handbook/sample-procedures';
 import { capabilitiesOf, enginesFrom, whatIsOff } from './engines';
-import { aiOf, sendFile } from './testing/requests';
+import { aiOf } from './testing/requests';
 import { silence, skipSpeech, speak } from './testing/speech';
 
 const server = await startTestServer();
@@ -62,6 +63,8 @@ describe('drafts', () => {
         ['Mantas', 'Rokas', 'bar team', 'Gretai'].map(assignee),
       ),
     ).toEqual([null, null, bar.id, cafe.manager.id]);
+    await cafe.manager.delete(`/groups/${bar.id}`);
+    expect(await assignee('bar team')).toBeNull();
   });
 
   test('input past the limits is refused', async () => {
@@ -78,12 +81,9 @@ describe('drafts', () => {
   });
 
   test("a colleague's upload cannot be read through a draft", async () => {
-    const { body } = await sendFile(
-      cafe.owner,
-      cafe.location.id,
-      'document',
-      'Wages',
-    );
+    const { body } = await upload(cafe.owner, cafe.location, 'Wages', {
+      kind: 'document',
+    });
     expect(outcome(await manager.post('draft-procedure', body))).toBe(
       '403 forbidden',
     );
@@ -122,6 +122,19 @@ describe('Ask', () => {
   ])('"%s" is not covered', async (question) =>
     expect((await staff.ask(question)).body.answer).toBeNull(),
   );
+
+  test('a word that only looks related gives no answer', async () => {
+    const here = aiOf(
+      cafe.owner,
+      (await cafe.addLocation({ name: 'Pier' })).id,
+    );
+    await here.publish(
+      'Yard',
+      'Smoke only outside.\nGėles laistykite kas rytą.',
+    );
+    for (const question of ['What if there is a fire?', 'Kur yra kasa?'])
+      expect((await here.ask(question)).body).toEqual({ answer: null });
+  });
 
   test('a refusal lists near matches', async () => {
     const { body } = await staff.ask('How do I clean the ice machine?');

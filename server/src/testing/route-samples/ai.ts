@@ -1,8 +1,8 @@
-import { sendFile } from '../../features/ai/testing/requests';
 import type { RouteSamples } from '../routes';
+import { upload } from '../task-fixtures';
 
 export default {
   'POST /ai/transcribe': async ({ owner, location }) =>
-    sendFile(owner, location.id, 'voice', 'Not a recording'),
+    upload(owner, location, 'Not a recording', { kind: 'voice' }),
   'POST /ai/draft-procedure': () => ({ body: { text: 'Lock the door.' } }),
 } satisfies RouteSamples;

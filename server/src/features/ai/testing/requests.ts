@@ -1,23 +1,5 @@
 import type { Client } from '../../../testing/client';
-
-export function sendFile(
-  person: Client,
-  location_id: string,
-  kind: 'voice' | 'document',
-  bytes: Buffer | string,
-) {
-  const form = new FormData();
-  form.set(
-    'file',
-    new Blob([typeof bytes === 'string' ? bytes : new Uint8Array(bytes)]),
-    'file',
-  );
-  return person.send(
-    'POST',
-    `/media?location=${location_id}&kind=${kind}`,
-    form,
-  );
-}
+import { upload } from '../../../testing/task-fixtures';
 
 /** The `/ai` routes as one person at one location calls them. Each gives the reply whatever its status. */
 export function aiOf(person: Client, location_id: string) {
@@ -29,10 +11,10 @@ export function aiOf(person: Client, location_id: string) {
     bytes: Buffer | string,
     fields = {},
   ) {
-    const upload = await sendFile(person, location_id, kind, bytes);
-    return upload.status === 200
-      ? post(route, { key: upload.body.key, ...fields })
-      : upload;
+    const sent = await upload(person, { id: location_id }, bytes, { kind });
+    return sent.status === 200
+      ? post(route, { key: sent.body.key, ...fields })
+      : sent;
   }
   return {
     post,
