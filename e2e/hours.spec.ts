@@ -154,7 +154,7 @@ test('totals leave out a forgotten shift until its end is approved, across locat
 
   await button(office, /Tom Baker/).click();
   await expect(office.getByTestId('shift').first()).toContainText(
-    'In 40 m ±10',
+    'In: 40 m away ±10',
   );
   await button(office, /Request waiting/)
     .first()
@@ -186,6 +186,43 @@ test('totals leave out a forgotten shift until its end is approved, across locat
   await button(office, 'Back').click();
   await office.getByRole('switch', { name: 'All locations together' }).click();
   await expect(totals(office)).toContainText('12:10Hours2Shifts');
+});
+
+test('on the night that the clocks go back, a long shift is reviewed and its end can be either 03:20', async ({
+  server,
+  open,
+}) => {
+  server.clock.set(vilnius('2027-10-30 17:00'));
+  const { staff, manager, location } = await newCafe(server);
+  await work(server, staff, location, '2027-10-30 17:00');
+  server.clock.set(vilnius('2027-10-31 06:00'));
+  const phone = await open(staff, { at: fixAt(40) });
+  await button(phone, 'Clock out').click();
+  await button(phone, 'I worked until now').click();
+  await expect(shown(phone, /You worked 14 h/)).toBeVisible();
+
+  const office = await open(manager, { path: 'review' });
+  await expect(office.getByTestId('review-item')).toContainText('Over 12 h');
+  await button(office, 'Approve').click();
+  await expect(shown(office, 'Nothing to review')).toBeVisible();
+
+  await office.goto(`/app/people/${staff.id}/hours`);
+  await expect(shown(office, '25–31 Oct')).toBeVisible();
+  await office.getByTestId('shift').click();
+  await button(office, /^Correct$/).click();
+  await field(office, 'End').fill('03:20');
+  await expect(shown(office, /^10 h 20 min/)).toBeVisible();
+  await choose(office, 'Second 03:20');
+  await choose(office, 'Forgot to clock');
+  await button(office, 'Save').click();
+  await expect(office.getByTestId('shift-times')).toContainText('11:20');
+
+  await button(office, 'Void this shift').click();
+  await field(office, 'Reason').fill('Worked for the other company');
+  await inDialog(office, 'Void').click();
+  await expect(office.getByTestId('shift-times')).not.toContainText('11:20');
+  await button(office, 'Back').click();
+  await expect(totals(office)).toContainText('0:00Hours0Shifts');
 });
 
 test('an owner finds, promotes, deactivates and reactivates someone, and revokes an invite', async ({

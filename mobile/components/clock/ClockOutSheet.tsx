@@ -36,9 +36,9 @@ export function ClockOutSheet({
     });
   }
 
-  function openTasks(): void {
+  function openTask(id: string): void {
     onClose();
-    navigation.navigate('Tabs', { screen: 'Tasks' });
+    navigation.navigate('Task', { id });
   }
 
   if (question === 'forgot')
@@ -79,7 +79,7 @@ export function ClockOutSheet({
     >
       <MenuGroup>
         {tasks.map(({ id, title }) => (
-          <MenuRow key={id} title={title} onPress={openTasks} />
+          <MenuRow key={id} title={title} onPress={() => openTask(id)} />
         ))}
       </MenuGroup>
     </Sheet>

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Chips, IconButton, Row, Stack, Text } from '@/components/kit';
 import { useFormat } from '@/hooks/useFormat';
 import { SPACE } from '@/theme';
+import { weekText } from './wording';
 
 interface Props {
   period: Period;
@@ -40,9 +41,7 @@ export function PeriodPicker({ period, onChange }: Props): ReactElement {
           onPress={() => onChange(periodBefore(period))}
         />
         <Text variant="strong" center aria-live="polite">
-          {unit === 'month'
-            ? format.month(from)
-            : `${format.date(from)} – ${format.date(to)}`}
+          {unit === 'month' ? format.month(from) : weekText(period, format)}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -60,7 +60,7 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
       </Row>
       <Button
         variant="dangerLink"
-        label={t('hours.notWorked')}
+        label={t(decides ? 'hours.voidShift' : 'hours.askToVoid')}
         onPress={askToVoid}
       />
     </Stack>

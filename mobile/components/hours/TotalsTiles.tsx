@@ -3,6 +3,7 @@ import { sumTotals } from '@shift-staff/core/attendance/totals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTile, Note, Row } from '@/components/kit';
+import { SPACE } from '@/theme';
 import { hoursFigure } from './wording';
 
 interface Props {
@@ -22,9 +23,10 @@ export function TotalsTiles({ totals, third }: Props): ReactElement {
   };
   return (
     <>
-      <Row align="stretch" testID="totals">
+      <Row wrap gap={SPACE.sm} align="stretch" testID="totals">
         {(['worked', 'shifts', third] as const).map((name) => (
           <FigureTile
+            unbroken
             key={name}
             value={totals ? figures[name] : '–'}
             caption={t(`hours.tiles.${name}`)}

@@ -1,4 +1,5 @@
 import type { Span } from '@shift-staff/core/attendance/corrections';
+import type { Period } from '@shift-staff/core/attendance/periods';
 import { minutesBetween } from '@shift-staff/core/attendance/shift-time';
 import type { Formats } from '@/services/format';
 import { i18n } from '@/services/i18n';
@@ -31,6 +32,13 @@ export function dayText(
   format: Formats,
 ): string {
   return format.longDate(format.dateOf(started_at));
+}
+
+/** 8–14 Feb, or 29 Mar – 4 Apr. */
+export function weekText({ from, to }: Period, format: Formats): string {
+  if (from.slice(0, 7) !== to.slice(0, 7))
+    return `${format.date(from)} – ${format.date(to)}`;
+  return format.date(to).replace(/\b\d\d?\b/, `${Number(from.slice(8))}–$&`);
 }
 
 /** 152:40, which fits a tile where "152 h 40 min" does not. */

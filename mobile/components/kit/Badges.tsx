@@ -82,12 +82,19 @@ export function Avatar({
 export function FigureTile({
   value,
   caption,
+  unbroken,
 }: {
   value: string | number;
   caption: string;
+  /** As wide as its figure needs, in a row that wraps. */
+  unbroken?: boolean;
 }): ReactElement {
+  const styles = useStyles();
   return (
-    <View accessible style={useStyles().tile}>
+    <View
+      accessible
+      style={[styles.tile, unbroken ? styles.unbroken : styles.equal]}
+    >
       <Text variant={String(value).length > 6 ? 'section' : 'title'} center>
         {value}
       </Text>
@@ -112,8 +119,9 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  equal: { flex: 1 },
+  unbroken: { flexGrow: 1, minWidth: '24%' },
   tile: {
-    flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
     backgroundColor: colors.inset,

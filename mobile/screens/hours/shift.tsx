@@ -59,16 +59,19 @@ function Trail({ shift }: { shift: ShiftTrail }): ReactElement {
       <Card>
         <Stack>
           <ShiftHeading withPlace about={shift} />
-          <Row align="stretch" gap={SPACE.sm} testID="shift-times">
+          <Row wrap align="stretch" gap={SPACE.sm} testID="shift-times">
             <FigureTile
+              unbroken
               value={format.time(shift.started_at)}
               caption={t('hours.form.start')}
             />
             <FigureTile
+              unbroken
               value={ended_at ? format.time(ended_at) : '–'}
               caption={endsLater ? format.date(endDate) : t('hours.form.end')}
             />
             <FigureTile
+              unbroken
               value={minutes === null ? '–' : hoursFigure(minutes)}
               caption={t('hours.tiles.worked')}
             />
