@@ -44,7 +44,7 @@ test('clocking in 40 m away opens a shift that the manager and the owner see at 
   const phone = await open(staff, { at: fixAt(40) });
   await expect(phone.getByRole('tab')).toHaveCount(4);
   await expectAccessible(phone);
-  await button(phone, 'Clock in').dblclick();
+  await button(phone, /^Clock in$/).dblclick();
   await expect(shown(phone, 'Clocked in on site')).toBeVisible();
   await expect(shown(phone, '40 m from Old Town')).toBeVisible();
   await expect(team.getByTestId('worker')).toHaveText(/Tom BakerIn at 09:0\d/);
@@ -55,10 +55,10 @@ test('clocking in 40 m away opens a shift that the manager and the owner see at 
 
   await test.step('every tap takes a new fix', async () => {
     await moveTo(phone, fixAt(400));
-    await button(phone, 'Clock out').click();
+    await button(phone, /^Clock out$/).click();
     await expect(shown(phone, 'Outside site area (400 m away)')).toBeVisible();
     await moveTo(phone, fixAt(10));
-    await button(phone, 'Clock out').click();
+    await button(phone, /^Clock out$/).click();
     await expect(shown(phone, /^Clocked out at 09:0\d/)).toBeVisible();
     await expect(shown(team, 'Nobody is clocked in')).toBeVisible();
   });
@@ -76,7 +76,7 @@ test('a refused attempt says why and stores nothing', async ({
     await button(page, /^Clock in$/).click();
   };
 
-  await button(page, 'Clock in').click();
+  await button(page, /^Clock in$/).click();
   await expect(refusal).toContainText('Outside site area (400 m away)');
   await expect(refusal).toContainText(
     'Come within 100 m of Old Town and try again',
@@ -108,7 +108,7 @@ test('with location denied, the reason comes first, then the settings prompt, an
   const { staff } = await newCafe(server);
   const page = await open(staff);
   // Chromium under test denies what has not been granted, once asked.
-  await button(page, 'Clock in').click();
+  await button(page, /^Clock in$/).click();
   await expect(page.getByRole('dialog')).toContainText(
     'never in the background',
   );
@@ -140,7 +140,7 @@ test('a lost reply is asked for again and makes one shift', async ({
       });
     },
   });
-  await button(page, 'Clock in').click();
+  await button(page, /^Clock in$/).click();
   await expect(button(page, 'Sending…')).toBeVisible();
   await expect(shown(page, 'Clocked in on site')).toBeVisible({
     timeout: 40_000,
@@ -162,16 +162,16 @@ test('a shift at the sister café is named, and is clocked out there', async ({
     at: fixAt(40),
     prepare: (page) => page.routeWebSocket('**/ws', () => undefined),
   });
-  await expect(button(page, 'Clock in')).toBeVisible();
+  await expect(button(page, /^Clock in$/)).toBeVisible();
   await clock(staff, 'in', station);
-  await button(page, 'Clock in').click();
+  await button(page, /^Clock in$/).click();
   await expect(shown(page, /^Since 09:0\d at Station/)).toBeVisible();
   await expect(page.getByRole('alert')).toContainText(
     'Already clocked in at Station',
   );
 
   await moveTo(page, fixAt(40, station));
-  await button(page, 'Clock out').click();
+  await button(page, /^Clock out$/).click();
   await expect(shown(page, /^Clocked out at/)).toBeVisible();
 });
 
@@ -190,7 +190,7 @@ test('times follow the server and the site, whatever the phone says', async ({
   await expect(shown(page, /^Monday,? 8 February$/)).toBeVisible();
 
   server.clock.set('2027-02-07T22:30:00Z');
-  await button(page, 'Clock in').click();
+  await button(page, /^Clock in$/).click();
   await expect(shown(page, 'Since 00:30')).toBeVisible();
   await page.context().setOffline(true);
   await page.clock.fastForward(HOUR_MS);
@@ -207,7 +207,7 @@ test('a shift runs past midnight and a reload', async ({ server, open }) => {
   await expect(shown(page, 'Since Yesterday 18:30')).toBeVisible();
 
   server.clock.set(vilnius('2027-02-01 01:15'));
-  await button(page, 'Clock out').click();
+  await button(page, /^Clock out$/).click();
   await expect(shown(page, 'You worked 6 h 45 min')).toBeVisible();
 });
 

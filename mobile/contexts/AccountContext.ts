@@ -8,7 +8,14 @@ export const meQuery = queryOptions({
   queryKey: ['me'],
   queryFn: fetchMe,
   meta: {
-    live: ['access.updated', 'shift.opened', 'shift.closed', 'shift.updated'],
+    // A manager may open or close a shift at another location, of which only a notice tells.
+    live: [
+      'access.updated',
+      'shift.opened',
+      'shift.closed',
+      'shift.updated',
+      'notice.added',
+    ],
   },
 });
 

@@ -114,13 +114,18 @@ export function PersonHoursScreen({
   route,
 }: ScreenProps<'PersonHours'>): ReactElement {
   const today = useFormat().today();
-  const { user, name, unit = 'week', date = today, span } = route.params;
+  const { user, name, unit, date = '', span } = route.params;
+  // In a browser these come from the address, which anyone can mistype.
+  const isDate = /^2\d{3}-\d\d-\d\d$/.test(date) && !isNaN(Date.parse(date));
   const member = useMembers().data?.find(({ user_id }) => user_id === user);
   return (
     <Timesheet
       title={member?.display_name ?? name}
       user={user}
-      firstPeriod={periodOf(unit, date)}
+      firstPeriod={periodOf(
+        unit === 'month' ? unit : 'week',
+        isDate ? date : today,
+      )}
       allLocations={span === 'all'}
       worksHere={member !== undefined}
     />
