@@ -1,1 +1,1 @@
-export type NoticesRoutes = Record<never, never>;
+export type NoticesRoutes = { Notices: undefined };

@@ -134,7 +134,7 @@ function TaskPage({ saved, onRefresh }: Props): ReactElement {
         saved={saved}
         items={task.items}
         show={show}
-        onWrite={() => setWriting(true)}
+        onWrite={isWriting ? undefined : () => setWriting(true)}
       />
       <EarlierAttempts task={saved} />
       {mayChange && (

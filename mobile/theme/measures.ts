@@ -43,3 +43,4 @@ export const COLUMN = {
 } as const satisfies ViewStyle;
 
 export const CARD_SHADOW = '0 1px 4px rgba(17, 24, 39, 0.1)';
+export const RAISED_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.35)';

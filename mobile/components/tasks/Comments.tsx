@@ -27,12 +27,14 @@ interface Props {
   saved: TaskDetail;
   items: readonly Item[];
   show: (text: string) => string;
-  onWrite: () => void;
+  /** Left out while a comment is being written. */
+  onWrite?: () => void;
 }
 
 export function Comments({ saved, items, show, onWrite }: Props): ReactElement {
   const { t } = useTranslation();
   const { moment } = useTaskWords();
+  const boxStyle = useBoxStyle(false);
   const [showsAll, setShowsAll] = useState(false);
   const comments = withUnsentComments(saved.comments, items, useMe().user);
   const hidden = showsAll ? 0 : Math.max(0, comments.length - LATEST);
@@ -65,10 +67,12 @@ export function Comments({ saved, items, show, onWrite }: Props): ReactElement {
           <RefusalNote items={items.filter(({ id }) => id === comment.id)} />
         </Stack>
       ))}
-      <Touch onPress={onWrite} style={useBoxStyle(false)}>
-        <Icon name="message-circle" />
-        <Text color="muted">{t('tasks.comments.label')}</Text>
-      </Touch>
+      {onWrite && (
+        <Touch onPress={onWrite} style={boxStyle}>
+          <Icon name="message-circle" />
+          <Text color="muted">{t('tasks.comments.label')}</Text>
+        </Touch>
+      )}
     </>
   );
 }

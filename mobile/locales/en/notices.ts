@@ -1,3 +1,26 @@
 export const notices = {
+  title: 'Notices',
+  bellUnread: 'Notices, {{unread}} unread',
+  fresh: 'New',
+  dismiss: 'Dismiss the notice',
+  emptyTitle: 'No notices yet',
+  emptyMessage: 'New tasks, comments and alerts for you show here.',
+  assigned: 'New task: {{title}}',
+  due: 'From {{by}} · {{time}}',
+  commented: 'Comment on {{title}}',
+  sentBack: 'Sent back: {{title}}',
+  shiftOn: 'Shift on {{date}}',
+  correctionRequested: '{{name}} asks to correct their hours',
+  decided: {
+    approved: '{{name}} approved your request',
+    declined: '{{name}} declined your request',
+    corrected: '{{name}} corrected your hours',
+  },
+  flagged: {
+    auto_closed: '{{name}}: no clock-out',
+    long_shift: '{{name}}: a shift over 12 hours',
+  },
+  outOfRange: '{{equipment}}: {{value}} °C, out of range',
+  unknown: 'Update the app to read this notice',
   errors: {},
 };

@@ -1,3 +1,26 @@
 export const notices = {
+  title: 'Pranešimai',
+  bellUnread: 'Pranešimai, neskaitytų: {{unread}}',
+  fresh: 'Naujas',
+  dismiss: 'Paslėpti pranešimą',
+  emptyTitle: 'Pranešimų dar nėra',
+  emptyMessage: 'Čia rodomos naujos jūsų užduotys, komentarai ir įspėjimai.',
+  assigned: 'Nauja užduotis: {{title}}',
+  due: 'Paskyrė {{by}} · {{time}}',
+  commented: 'Naujas komentaras: {{title}}',
+  sentBack: 'Grąžinta: {{title}}',
+  shiftOn: 'Pamaina: {{date}}',
+  correctionRequested: '{{name}} prašo pataisyti darbo laiką',
+  decided: {
+    approved: '{{name}} patvirtino jūsų prašymą',
+    declined: '{{name}} atmetė jūsų prašymą',
+    corrected: '{{name}} pataisė jūsų darbo laiką',
+  },
+  flagged: {
+    auto_closed: '{{name}}: pamaina nebaigta',
+    long_shift: '{{name}}: pamaina ilgesnė nei 12 val.',
+  },
+  outOfRange: '{{equipment}}: {{value}} °C, neatitinka normos',
+  unknown: 'Norėdami perskaityti šį pranešimą, atnaujinkite programėlę',
   errors: {},
 };

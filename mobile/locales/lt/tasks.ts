@@ -19,7 +19,7 @@ export const tasks = {
   filter: {
     label: 'Kurios užduotys',
     mine: 'Mano',
-    team: 'Komandos',
+    team: 'Komanda',
     overdue: 'Vėluoja',
     done: 'Atliktos',
   },

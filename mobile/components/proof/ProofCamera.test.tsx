@@ -1,0 +1,208 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Linking } from 'react-native';
+import { NOW, openApp, pass } from '@/testing/app';
+import { noNetwork, type Handlers } from '@/testing/fakeServer';
+
+const MB = 1024 * 1024;
+/** The phone's files, by address, with their sizes. */
+const mockDisk = new Map<string, number>();
+const mockPhone = {
+  documents: 'file:///v1/documents',
+  width: 0,
+  height: 0,
+  torch: false,
+};
+const mockSaved: object[] = [];
+
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string;
+    constructor(...parts: any[]) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    get exists() {
+      return mockDisk.has(this.uri);
+    }
+    get size() {
+      return mockDisk.get(this.uri) ?? 0;
+    }
+    create() {}
+    delete() {
+      mockDisk.delete(this.uri);
+    }
+    async move(to: Entry) {
+      mockDisk.set(to.uri, this.size);
+      this.delete();
+    }
+  }
+  const Paths = {
+    get document() {
+      return mockPhone.documents;
+    },
+  };
+  return { File: Entry, Directory: Entry, Paths };
+});
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate() {
+      let size = { width: mockPhone.width, height: mockPhone.height };
+      return {
+        resize: (to: typeof size) => (size = to),
+        release() {},
+        renderAsync: async () => ({
+          ...size,
+          release() {},
+          // Grainy: at 1600 pixels, too large at the first quality.
+          async saveAsync({ compress, format }: any) {
+            const uri = `file:///cache/${compress}.jpg`;
+            mockDisk.set(uri, size.width * size.height * compress * 1.5);
+            mockSaved.push({ ...size, format });
+            return { uri };
+          },
+        }),
+      };
+    },
+  },
+}));
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    CameraView({ ref, onCameraReady, enableTorch }: any) {
+      mockPhone.torch = enableTorch;
+      useEffect(() => onCameraReady(), []);
+      useImperativeHandle(ref, () => ({
+        takePictureAsync: async () => ({ uri: 'file:///cache/raw.jpg' }),
+      }));
+      return null;
+    },
+  };
+});
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+
+// As on a phone, React Native's own FormData is in place before axios loads.
+jest.mock('axios', () => {
+  globalThis.FormData =
+    require('react-native/Libraries/Network/FormData').default;
+  return jest.requireActual('axios');
+});
+
+const task = {
+  id: 'fryer',
+  location_id: 'old-town',
+  title: 'Clean the fryer',
+  description: '',
+  priority: 'high',
+  assignee_type: 'person',
+  assignee_id: 'tom',
+  due_at: '2027-02-08T16:00:00.000Z',
+  state: 'open',
+  attempt: 1,
+  photo_required: true,
+  photo_key: null,
+  received_at: null,
+  clocked_in: null,
+  steps: [],
+  comments: [],
+  comment_count: 0,
+  attempts: [],
+};
+
+async function press(
+  name: string | RegExp,
+  role: 'button' | 'switch' = 'button',
+) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+  await pass();
+}
+
+async function openCamera(granted: boolean, handlers: Handlers = {}) {
+  jest
+    .mocked(Camera.requestCameraPermissionsAsync)
+    .mockResolvedValue({ granted } as any);
+  mockDisk.clear();
+  mockSaved.length = 0;
+  const calls = await openApp({
+    'GET /tasks/agenda': () => ({
+      due_today: [task],
+      overdue: [],
+      checklists: [],
+      nobody_to_do: {},
+    }),
+    'GET /tasks/fryer': () => task,
+    ...handlers,
+  });
+  await press(/Clean the fryer/);
+  await press(/Take photo/);
+  return calls;
+}
+
+test('a shot is resized, outlives the cache and an upgrade, and is uploaded from the disk', async () => {
+  let isOnline = false;
+  let uploaded: any;
+  Object.assign(mockPhone, { width: 3024, height: 4032 });
+  const calls = await openCamera(true, {
+    'POST /media': ({ body }) => {
+      if (!isOnline) throw noNetwork();
+      const [part] = body.getParts();
+      uploaded = { ...part, size: mockDisk.get(part.uri) };
+      return { key: 'proof' };
+    },
+    'POST /tasks/fryer/complete': () => ({ ...task, state: 'done' }),
+  });
+  await press('Torch', 'switch');
+  expect(mockPhone.torch).toBe(true);
+  await press('Take the picture');
+  await press('Use photo');
+  await press('Complete');
+  expect(screen.getAllByText('Pending').length).toBeGreaterThan(0);
+  expect(mockSaved).toEqual(
+    Array(2).fill({ width: 1200, height: 1600, format: 'jpeg' }),
+  );
+
+  const kept = [...mockDisk].filter(([uri]) => !uri.includes('/cache/'));
+  mockDisk.clear();
+  for (const [uri, size] of kept)
+    mockDisk.set(uri.replace('/v1/', '/v2/'), size);
+  mockPhone.documents = 'file:///v2/documents';
+  isOnline = true;
+  await pass(5000);
+
+  expect(uploaded).toMatchObject({
+    fieldName: 'file',
+    uri: expect.stringMatching('^file:///v2/documents/unsent/'),
+  });
+  expect(uploaded.size).toBeLessThan(2 * MB);
+  expect(
+    calls
+      .filter(({ route }) => route.endsWith('/complete'))
+      .map(({ body }) => body),
+  ).toEqual([
+    {
+      id: expect.any(String),
+      attempt: 1,
+      photo_key: 'proof',
+      at: expect.stringContaining(NOW.slice(0, 16)),
+    },
+  ]);
+  expect(mockDisk.size).toBe(0);
+});
+
+test('a small picture is not enlarged', async () => {
+  Object.assign(mockPhone, { width: 800, height: 600 });
+  await openCamera(true);
+  await press('Take the picture');
+  expect(mockSaved).toEqual([{ width: 800, height: 600, format: 'jpeg' }]);
+});
+
+test('a denied camera leads to the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openCamera(false);
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+});

@@ -1,0 +1,43 @@
+import type { Notice } from '@shift-staff/core/notices/schemas';
+import { newId } from './ids';
+import { lastLiveEvent } from './live';
+import { fetchNotices } from './notices';
+import { readStored, remember } from './storage';
+
+/** How notices reach this device. A push vendor would be another implementation. */
+export interface PushGateway {
+  /** Gives the token that the server keeps in the user's record. */
+  register: () => Promise<string>;
+  /** Calls back with each new notice, until the returned function is called. */
+  onMessage: (handler: (notice: Notice) => void) => () => void;
+}
+
+const TOKEN_KEY = 'push-token';
+
+/** Makes its own token and listens on the socket, so it delivers only while the app runs. */
+export const pushGateway: PushGateway = {
+  async register() {
+    const token = (await readStored<string>(TOKEN_KEY)) ?? `local:${newId()}`;
+    remember(TOKEN_KEY, token);
+    return token;
+  },
+
+  onMessage(handler) {
+    let isListening = true;
+    async function deliver(id: string): Promise<void> {
+      const { items } = await fetchNotices();
+      const notice = items.find((each) => each.id === id);
+      if (notice && isListening) handler(notice);
+    }
+    const unsubscribe = lastLiveEvent.subscribe(() => {
+      const event = lastLiveEvent.get();
+      // One that cannot be fetched now is still behind the bell later.
+      if (event?.type === 'notice.added')
+        deliver(event.id).catch(() => undefined);
+    });
+    return () => {
+      isListening = false;
+      unsubscribe();
+    };
+  },
+};
