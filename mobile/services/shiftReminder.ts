@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@shift-staff/core/shared/time';
 import * as Notifications from 'expo-notifications';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
+import { mayNotify } from './localNotifications';
 import { serverNow } from './serverClock';
 
 export interface Reminder {
@@ -14,23 +15,11 @@ export interface Reminder {
 
 const ID = 'shift-reminder';
 
-async function mayNotify(): Promise<boolean> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted || !canAskAgain) return granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
-}
-
 async function replace(reminder: Reminder | null): Promise<void> {
   await Notifications.cancelScheduledNotificationAsync(ID);
   if (!reminder) return;
   const { at, title, body, channel } = reminder;
-  // Android shows its permission prompt only once a channel exists.
-  if (Platform.OS === 'android')
-    await Notifications.setNotificationChannelAsync(ID, {
-      name: channel,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  if (!(await mayNotify())) return;
+  if (!(await mayNotify(ID, channel))) return;
   // An interval and not a date, since the phone's clock may be wrong.
   const seconds = Math.round((at - serverNow()) / SECOND_MS);
   if (seconds < 1) return;
