@@ -40,6 +40,40 @@ async function log(page: Page, name: string, typed: string) {
   await button(page, 'Log reading').click();
 }
 
+const ALERT = /Milk fridge.*9.*out of range/i;
+
+test('9 °C in a 0–5 fridge needs a note; an open app is told at once, and a closed one on opening', async ({
+  server,
+  open,
+}) => {
+  const { staff, manager, owner, readings } = await kitchen(server);
+  const watching = await open(manager);
+  await expect(button(watching, 'Clock in')).toBeVisible();
+
+  const phone = await open(staff, { path: 'more' });
+  await button(phone, /^Food safety/).click();
+  await log(phone, 'Milk fridge', '9');
+  await expect(shown(phone, 'Say what you did about it.')).toBeVisible();
+  await expectAccessible(phone);
+  expect(await readings()).toEqual([]);
+
+  await field(phone, 'Corrective note').fill('Moved the milk');
+  await button(phone, 'Log reading').dblclick();
+  await expect(unit(phone, 'Milk fridge')).toContainText(
+    /9\s°C.*Out of range/s,
+  );
+
+  await shown(watching, ALERT).click();
+  await expect(watching.getByTestId('reading')).toContainText(
+    /9\s°C.*Outside 0 to 5\s°C.*Moved the milk.*Tom Baker/s,
+  );
+  expect(await readings()).toHaveLength(1);
+
+  const later = await open(owner);
+  await button(later, 'Notices, 1 unread').click();
+  await expect(shown(later, ALERT).first()).toBeVisible();
+});
+
 test('temperatures are read as people type them', async ({ server, open }) => {
   const { manager, location, readings } = await kitchen(server);
   const page = await open(manager, { path: 'food-safety' });
