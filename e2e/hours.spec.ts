@@ -152,7 +152,10 @@ test('totals leave out a forgotten shift until its end is approved, across locat
   await expect(shown(phone, 'Off shift')).toBeVisible();
   await expect(button(phone, /When did you finish/)).toHaveCount(0);
 
-  await button(office, /Tom Baker/).click();
+  await office
+    .getByTestId('person-hours')
+    .filter({ hasText: 'Tom Baker' })
+    .click();
   await expect(office.getByTestId('shift').first()).toContainText(
     'In: 40 m away ±10',
   );

@@ -2,7 +2,8 @@ import type { Notice } from '@shift-staff/core/notices/schemas';
 import { newId } from './ids';
 import { lastLiveEvent } from './live';
 import { fetchNotices } from './notices';
-import { readStored, remember } from './storage';
+import { credentials } from './session';
+import { personalKey, readStored, remember } from './storage';
 
 /** How notices reach this device. A push vendor would be another implementation. */
 export interface PushGateway {
@@ -12,13 +13,14 @@ export interface PushGateway {
   onMessage: (handler: (notice: Notice) => void) => () => void;
 }
 
-const TOKEN_KEY = 'push-token';
-
 /** Makes its own token and listens on the socket, so it delivers only while the app runs. */
 export const pushGateway: PushGateway = {
   async register() {
-    const token = (await readStored<string>(TOKEN_KEY)) ?? `local:${newId()}`;
-    remember(TOKEN_KEY, token);
+    // Ends with the session, so that two people on one phone never share a token.
+    const session = credentials.get();
+    const key = personalKey(session?.user_id ?? '', 'push-token');
+    const token = (await readStored<string>(key)) ?? `local:${newId()}`;
+    if (session && credentials.get() === session) remember(key, token);
     return token;
   },
 

@@ -3,6 +3,7 @@ import * as Audio from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AppState, Linking } from 'react-native';
 import { openApp, pass, tom } from '@/testing/app';
+import { disk } from '@/testing/fakeDisk';
 import {
   noNetwork,
   refusal,
@@ -10,43 +11,14 @@ import {
   type Handlers,
 } from '@/testing/fakeServer';
 
-/** File sizes by address. */
-const mockDisk = new Map<string, number>();
-
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string;
-    constructor(...parts: any[]) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    get exists() {
-      return mockDisk.has(this.uri);
-    }
-    get size() {
-      return mockDisk.get(this.uri);
-    }
-    create() {}
-    delete() {
-      mockDisk.delete(this.uri);
-    }
-    move(to: Entry) {
-      mockDisk.set(to.uri, this.size!);
-      this.delete();
-    }
-  }
-  return {
-    File: Entry,
-    Directory: Entry,
-    Paths: { document: 'file:///documents' },
-  };
-});
+jest.mock('expo-file-system', () => require('@/testing/fakeDisk'));
 
 const recorder = {
   uri: 'file:///cache/take.m4a',
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
-  stop: jest.fn(async () => void mockDisk.set(recorder.uri, 90_000)),
+  stop: jest.fn(async () => void disk.set(recorder.uri, 90_000)),
 };
 const HEARD = 'clean the fryer by six pm high priority';
 
@@ -93,7 +65,7 @@ const appended = jest.spyOn(FormData.prototype, 'append');
 
 function pick(name: string, size: number) {
   const uri = `file:///cache/${name}`;
-  mockDisk.set(uri, size);
+  disk.set(uri, size);
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
     assets: [{ uri, name, size, lastModified: 0 }],
@@ -102,7 +74,7 @@ function pick(name: string, size: number) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockDisk.clear();
+  disk.clear();
   jest.mocked(Audio.useAudioRecorder).mockReturnValue(recorder as any);
   jest
     .mocked(Audio.getRecordingPermissionsAsync)
@@ -132,7 +104,7 @@ test('a recording ends at 60 s, is kept through failed uploads, and only fills t
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(mode.calls.at(-1)).toEqual([{ allowsRecording: false }]);
   expect(screen.getByText(/The file is kept/)).toBeOnTheScreen();
-  const [kept] = mockDisk.keys();
+  const [kept] = disk.keys();
   expect(kept).toMatch(/^file:\/\/\/documents\//);
 
   await pass(1000);
@@ -143,7 +115,7 @@ test('a recording ends at 60 s, is kept through failed uploads, and only fills t
     Array(3).fill(['file', { uri: kept }]),
   );
   expect(new Set(uploads.map(({ params }) => params.id)).size).toBe(1);
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
   expect(screen.getByDisplayValue(HEARD)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Clean the fryer');
   expect(screen.getByRole('radio', { name: 'High' })).toBeChecked();
@@ -188,7 +160,7 @@ test('a refused microphone leads to Settings, and a cancelled recording is never
   await press('Cancel');
   expect(recorder.stop).toHaveBeenCalledTimes(1);
   expect(sent('POST /media')).toEqual([]);
-  expect(mockDisk.size).toBe(0);
+  expect(disk.size).toBe(0);
 });
 
 test('a document is refused over 10 MB before upload; a draft goes below what was typed', async () => {

@@ -2,47 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import { NOW, openApp, pass } from '@/testing/app';
+import { disk as mockDisk, Paths } from '@/testing/fakeDisk';
 import { noNetwork, type Handlers } from '@/testing/fakeServer';
 
 const MB = 1024 * 1024;
-/** The phone's files, by address, with their sizes. */
-const mockDisk = new Map<string, number>();
 const mockPhone = {
-  documents: 'file:///v1/documents',
   width: 0,
   height: 0,
   torch: false,
 };
 const mockSaved: object[] = [];
 
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string;
-    constructor(...parts: any[]) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-    }
-    get exists() {
-      return mockDisk.has(this.uri);
-    }
-    get size() {
-      return mockDisk.get(this.uri) ?? 0;
-    }
-    create() {}
-    delete() {
-      mockDisk.delete(this.uri);
-    }
-    async move(to: Entry) {
-      mockDisk.set(to.uri, this.size);
-      this.delete();
-    }
-  }
-  const Paths = {
-    get document() {
-      return mockPhone.documents;
-    },
-  };
-  return { File: Entry, Directory: Entry, Paths };
-});
+jest.mock('expo-file-system', () => require('@/testing/fakeDisk'));
 
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
@@ -168,8 +139,8 @@ test('a shot is resized, outlives the cache and an upgrade, and is uploaded from
   const kept = [...mockDisk].filter(([uri]) => !uri.includes('/cache/'));
   mockDisk.clear();
   for (const [uri, size] of kept)
-    mockDisk.set(uri.replace('/v1/', '/v2/'), size);
-  mockPhone.documents = 'file:///v2/documents';
+    mockDisk.set(uri.replace('/documents/', '/v2/documents/'), size);
+  Paths.document = 'file:///v2/documents';
   isOnline = true;
   await pass(5000);
 
