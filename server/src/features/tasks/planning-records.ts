@@ -1,4 +1,5 @@
 // Groups, checklists and recurring tasks: short lists that managers keep for a location.
+import { compareNames } from '@shift-staff/core/shared/order';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { requireRole, type Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
@@ -10,8 +11,6 @@ import type {
 import { found, Refusal } from '../../platform/refusal';
 
 type PlanningTable = typeof groups | typeof checklists | typeof taskTemplates;
-
-const byName = new Intl.Collator('lt');
 
 function keptAt(table: PlanningTable, locationId: string): SQL | undefined {
   return and(eq(table.location_id, locationId), isNull(table.deleted_at));
@@ -32,7 +31,7 @@ export async function listRecords<Table extends PlanningTable>(
     .where(keptAt(table, locationId))
     .orderBy(table.id);
   return records.sort((one, other) =>
-    byName.compare(sortKey(one), sortKey(other)),
+    compareNames(sortKey(one), sortKey(other)),
   );
 }
 
