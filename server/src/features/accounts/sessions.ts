@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, toIso, toMs } from '@shift-staff/core/shared/time';
 import { eq, lt } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Actor, Authenticate } from '../../platform/access';
+import { batched } from '../../platform/database/batched';
 import type { Db } from '../../platform/database/database';
 import { statement } from '../../platform/database/query';
 import {
@@ -24,32 +25,38 @@ export interface Identity {
 export const sha256 = (text: string): string =>
   createHash('sha256').update(text).digest('hex');
 
-// Everything that a permission check or a clock event needs, in one round trip.
-const readActor = statement<
-  Pick<Actor, 'user' | 'memberships'> & { last_used_at: string }
->(
-  'read_actor',
-  `select last_used_at, to_json(users) as user, array(
-     select row_to_json(own) from (
-       select m.*, to_json(l) as location, b.name as business_name, (
-         select json_build_object('id', s.id, 'started_at', s.started_at) from shifts s
-         where s.user_id = m.user_id and s.business_id = b.id and s.state = 'open'
-           and s.membership_id = m.id
-       ) as open_shift
-       from memberships m
-       join locations l on l.id = m.location_id
-       join businesses b on b.id = l.business_id
-       where m.user_id = users.id and m.active
-     ) own
-   ) as memberships
-   from sessions join users on users.id = sessions.user_id
-   where token_hash = $1`,
+// Everything that a permission check or a clock event needs, in one round trip. The subquery
+// hides the array's length from the planner, which would otherwise plan every call anew.
+const readActors = statement<Actor & { last_used_at: string }>(
+  'read_actors',
+  `select actor.* from unnest((select $1::text[])) wanted, lateral (
+     select token_hash, last_used_at, to_json(users) as user, to_json(array(
+       select own from (
+         select m.*, l as location, b.name as business_name, (
+           select json_build_object('id', s.id, 'started_at', s.started_at) from shifts s
+           where s.user_id = m.user_id and s.business_id = b.id and s.state = 'open'
+             and s.membership_id = m.id
+         ) as open_shift
+         from memberships m
+         join locations l on l.id = m.location_id
+         join businesses b on b.id = l.business_id
+         where m.user_id = users.id and m.active
+       ) own
+     )) as memberships
+     from sessions join users on users.id = sessions.user_id
+     where token_hash = wanted limit 1
+   ) actor`,
 );
 
 export function authenticator({ db, clock }: Services): Authenticate {
+  const lookUp = batched(async (hashes: string[]) => {
+    const actors = await readActors(db, [hashes]);
+    return new Map(actors.map((actor) => [actor.token_hash, actor]));
+  });
+
   return async (token) => {
     const token_hash = sha256(token);
-    const [session] = await readActor(db, [token_hash]);
+    const session = (await lookUp(token_hash)).get(token_hash);
     if (!session) return null;
     const idle = clock.now() - toMs(session.last_used_at);
     if (idle > IDLE_LIMIT_MS) return null;
@@ -59,7 +66,7 @@ export function authenticator({ db, clock }: Services): Authenticate {
         .update(sessions)
         .set({ last_used_at: toIso(clock.now()) })
         .where(eq(sessions.token_hash, token_hash));
-    return { user: session.user, memberships: session.memberships, token_hash };
+    return session;
   };
 }
 

@@ -65,6 +65,7 @@ export async function createApp({
     trustProxy: settings.TRUST_PROXY ?? false,
     bodyLimit: JSON_BYTES_MAX,
     requestTimeout: 300_000,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
