@@ -19,7 +19,8 @@ const [tom, owner] = [
 
 async function shoot(page: Page, name: string, text: string | RegExp) {
   await page.getByText(text).first().waitFor();
-  await page.waitForLoadState('networkidle');
+  // Lists and thumbnails arrive after the screen's first text.
+  await page.waitForTimeout(2500);
   await page.screenshot({
     path: `${FOLDER}/${name}.png`,
     animations: 'disabled',
