@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 import { useOptionalWorkplace } from '@/contexts/WorkplaceContext';
 import type { Routes } from '@/routes';
 import { WelcomeScreen } from '@/screens/welcome';
-import { SCREENS } from './screens';
-import type { ScreenEntry } from './screens/table';
+import { SCREENS, type ScreenEntry } from './screens';
 import { TAB_PATHS, Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();

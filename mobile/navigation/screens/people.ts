@@ -1,4 +1,0 @@
-import type { PeopleRoutes } from '@/routes/people';
-import type { ScreenTable } from './table';
-
-export const peopleScreens: ScreenTable<PeopleRoutes> = {};

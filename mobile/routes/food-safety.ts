@@ -1,4 +1,0 @@
-export type FoodSafetyRoutes = {
-  FoodSafety: undefined;
-  Equipment: { id: string };
-};

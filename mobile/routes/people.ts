@@ -1,1 +1,0 @@
-export type PeopleRoutes = Record<never, never>;

@@ -1,1 +1,0 @@
-export type ReportsRoutes = { Reports: undefined };

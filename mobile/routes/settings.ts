@@ -1,3 +1,0 @@
-export type SettingsRoutes = {
-  Settings: undefined;
-};

@@ -1,6 +1,0 @@
-export type SetupRoutes = {
-  Join: undefined;
-  NewBusiness: undefined;
-  NewLocation: undefined;
-  LocationSettings: undefined;
-};
