@@ -1,5 +1,8 @@
+import pLimit from 'p-limit';
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../refusal';
+
+const GUESSES_AT_ONCE = 8;
 
 function tooMany({ msBeforeNext }: RateLimiterRes): Refusal {
   return new Refusal('too_many_requests', {
@@ -25,16 +28,19 @@ export type GuessGuard = <Result>(
 /** A whole café shares one address, so only wrong keys and codes count against it. */
 export function failuresPerMinute(points: number): GuessGuard {
   const limiter = new RateLimiterMemory({ points, duration: 60 });
-  return async (address, attempt) => {
-    const usage = await limiter.get(address);
-    if (usage && usage.consumedPoints >= points && usage.msBeforeNext > 0)
-      throw tooMany(usage);
-    try {
-      return await attempt();
-    } catch (error) {
-      if (error instanceof Refusal && [401, 404].includes(error.status))
-        await limiter.penalty(address);
-      throw error;
-    }
-  };
+  // Guesses that were sent together would all pass the check before the first had failed.
+  const inTurn = pLimit(GUESSES_AT_ONCE);
+  return (address, attempt) =>
+    inTurn(async () => {
+      const usage = await limiter.get(address);
+      if (usage && usage.consumedPoints >= points && usage.msBeforeNext > 0)
+        throw tooMany(usage);
+      try {
+        return await attempt();
+      } catch (error) {
+        if (error instanceof Refusal && [401, 404].includes(error.status))
+          await limiter.penalty(address);
+        throw error;
+      }
+    });
 }
