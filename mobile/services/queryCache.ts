@@ -2,7 +2,10 @@ import type { LiveEventType } from '@shift-staff/core/shared/live';
 import { DAY_MS, SECOND_MS } from '@shift-staff/core/shared/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import { isTransient } from './apiError';
 import { credentials } from './session';
 import { personalKey, textStorage } from './storage';
@@ -10,6 +13,8 @@ import { personalKey, textStorage } from './storage';
 /** Raise it when a cached reply changes shape. */
 const CACHE_FORMAT = '1';
 const KEEP_UNUSED_MS = 7 * DAY_MS;
+/** Android cannot read back a value over 2 MB, and the outbox needs the rest of the storage. */
+const STORED_CHARACTERS_MAX = 600_000;
 
 export interface QueryTraits extends Record<string, unknown> {
   /** The live events after which this query is fetched again. */
@@ -46,6 +51,22 @@ function isWorthKeeping(query: Query): boolean {
   return query.isActive() || Date.now() - dataUpdatedAt < KEEP_UNUSED_MS;
 }
 
+function newestThatFit(cache: PersistedClient): string {
+  const whole = JSON.stringify(cache);
+  if (whole.length <= STORED_CHARACTERS_MAX) return whole;
+
+  let room = STORED_CHARACTERS_MAX;
+  const queries = [...cache.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+}
+
 export function persistenceFor(
   userId: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
@@ -59,6 +80,7 @@ export function persistenceFor(
     persister: createAsyncStoragePersister({
       key: personalKey(userId, 'queries'),
       throttleTime: SECOND_MS / 2,
+      serialize: newestThatFit,
       storage: {
         getItem: (key) => textStorage.getItem(key),
         removeItem: (key) => textStorage.removeItem(key),
