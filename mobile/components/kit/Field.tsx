@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Platform,
   TextInput,
   View,
   type StyleProp,
@@ -58,10 +59,14 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** The height of a multiline field before it scrolls. */
+  /** The height of an empty multiline field. */
   lines?: number;
   ref?: Ref<TextInput>;
 }
+
+const GROWTH_LINES = 5;
+const heightOf = (lines: number): number =>
+  lines * TYPE.body.lineHeight + 2 * SPACE.md;
 
 /** A box to type in, without a visible label. */
 export function Input({
@@ -76,7 +81,12 @@ export function Input({
 }: InputProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  const tall = { minHeight: lines * TYPE.body.lineHeight + 2 * SPACE.md };
+  const tall = {
+    minHeight: heightOf(lines),
+    maxHeight: heightOf(lines + GROWTH_LINES),
+    // On a phone the field grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  };
   return (
     <View style={useBoxStyle(invalid, focused)}>
       {leading}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
   type ViewStyle,
@@ -11,6 +12,8 @@ import { usePalette } from '@/theme';
 interface Props {
   label: string;
   onDismiss: () => void;
+  /** Whether a dialog lies over it. */
+  covered?: boolean;
   justify: ViewStyle['justifyContent'];
   children: ReactNode;
 }
@@ -19,6 +22,7 @@ interface Props {
 export function Overlay({
   label,
   onDismiss,
+  covered,
   justify,
   children,
 }: Props): ReactElement {
@@ -28,6 +32,8 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // On a phone the dialog is inside this layer, and would be hidden with it.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onDismiss}
     >
       <View

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openQuestion } from '@/contexts/feedback';
 import { askToDiscard } from '@/hooks/useLeaveGuard';
+import { useObservable } from '@/hooks/useObservable';
 import { COLUMN, RADIUS, SPACE, themed } from '@/theme';
 import { IconButton } from './Button';
 import { FeedbackHost } from './FeedbackHost';
@@ -34,6 +36,7 @@ export function Sheet({
   const styles = useStyles();
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const isAsking = useObservable(openQuestion) !== null;
 
   function close(): void {
     if (!hasChanges) onClose();
@@ -41,7 +44,12 @@ export function Sheet({
   }
 
   return (
-    <Overlay label={title} justify="flex-end" onDismiss={close}>
+    <Overlay
+      label={title}
+      covered={isAsking}
+      justify="flex-end"
+      onDismiss={close}
+    >
       <View style={[styles.sheet, { paddingBottom }]}>
         <Row spread style={styles.head}>
           <Text variant="subtitle" role="heading" aria-level={2}>

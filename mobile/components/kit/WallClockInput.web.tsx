@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
 import { TYPE, useIsDark, usePalette } from '@/theme';
 import { useBoxStyle } from './Field';
+import { Text } from './Text';
 import type { WallClockInputProps } from './WallClockInput';
 
 // Browsers report each year on the way to a typed one (0002, 0020, 0202), and six-digit years.
@@ -18,6 +20,10 @@ export function WallClockInput({
 }: WallClockInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const [unfinished, setUnfinished] = useState('');
+  const format = useFormat();
+  const { text } = usePalette();
+  // A browser writes 01/11 and 4:07 PM in its own order and language, so the app's words cover them.
+  const isCovered = value !== '' && !focused;
   return (
     <View style={useBoxStyle(invalid, focused)}>
       <input
@@ -43,10 +49,19 @@ export function WallClockInput({
           outline: 0,
           background: 'none',
           font: `${TYPE.body.fontSize}px system-ui, sans-serif`,
-          color: usePalette().text,
+          color: isCovered ? 'transparent' : text,
           colorScheme: useIsDark() ? 'dark' : 'light',
         }}
       />
+      {isCovered && (
+        <Text aria-hidden numberOfLines={1} style={styles.cover}>
+          {mode === 'date' ? format.date(value) : value}
+        </Text>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', pointerEvents: 'none' },
+});
