@@ -2,8 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/browser';
 
 export default defineConfig({
-  testDir: 'e2e',
   testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'journeys', testDir: 'e2e', testIgnore: '**/tour/**' },
+    { name: 'tour', testDir: 'e2e/tour' },
+  ],
   globalSetup: './server/src/testing/global-setup.ts',
   workers: 2,
   timeout: 180_000,

@@ -73,16 +73,20 @@ export const field = (page: Page, name: string) =>
 export const goToTab = (page: Page, name: string) =>
   page.getByRole('tab', { name }).click();
 
-export async function expectAccessible(page: Page) {
+/** What axe finds serious or critical. */
+export async function accessFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .analyze();
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(
         (node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`,
       ),
     );
-  expect(serious).toEqual([]);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessFaults(page)).toEqual([]);
 }
