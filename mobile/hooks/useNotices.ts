@@ -59,7 +59,7 @@ export interface ShownNotice extends NoticeWords {
 /** A notice's words, with times in the zone of the location that it comes from. */
 export function useDescribeNotice(): (notice: Notice) => ShownNotice {
   const language = useTranslation().i18n.language as Language;
-  const { memberships } = useMe();
+  const { user, memberships } = useMe();
   const here = useWorkplace().location;
   return (notice) => {
     const { name, timezone }: Location =
@@ -68,7 +68,7 @@ export function useDescribeNotice(): (notice: Notice) => ShownNotice {
     const format = createFormats(language, timezone);
     const when = format.when(notice.created_at);
     return {
-      ...noticeWords(notice, format),
+      ...noticeWords(notice, format, user.id),
       origin: memberships.length > 1 ? `${when} · ${name}` : when,
     };
   };

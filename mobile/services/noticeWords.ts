@@ -10,6 +10,7 @@ export interface NoticeWords {
 export function noticeWords(
   { kind, details }: Notice,
   format: Formats,
+  readerId: string,
 ): NoticeWords {
   const { t } = i18n;
   const { title, by, name, excerpt, reason, note, equipment } = details;
@@ -47,8 +48,12 @@ export function noticeWords(
       };
     }
     case 'shift_flagged': {
-      const flag = details.flag as 'auto_closed' | 'long_shift';
-      return { title: t(`notices.flagged.${flag}`, { name }), body: shift() };
+      const flag = details.flag as 'auto_closed' | 'long_shift' | 'deactivated';
+      const isOwn = flag === 'auto_closed' && details.user_id === readerId;
+      return {
+        title: t(`notices.flagged.${isOwn ? 'own' : flag}`, { name }),
+        body: shift(),
+      };
     }
     case 'reading_out_of_range': {
       const value = format.number(Number(details.value_c), 2);

@@ -41,6 +41,7 @@ const PUBLIC = [
   'GET /auth/providers',
   'POST /auth/demo-people',
   'POST /auth/session',
+  'POST /auth/sign-out',
 ];
 const ABOUT_ONESELF = [
   'GET /me',

@@ -40,6 +40,14 @@ export type SignIn = z.infer<typeof signIn>;
 export const session = z.object({ token: z.string(), user });
 export type Session = z.infer<typeof session>;
 
+export const lateSignOut = z.object({
+  token_hash: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/)
+    .describe('The SHA-256 of the session token, in hexadecimal.')
+    .meta({ examples: ['0'.repeat(64)] }),
+});
+
 const providerOption = z.object({
   provider: identityProvider,
   name: z.string(),

@@ -6,7 +6,7 @@ const ACCURACY_ALLOWANCE_M = 50;
 
 export interface Fix extends Point {
   accuracy_m?: number | null;
-  mocked?: boolean;
+  mocked?: boolean | null;
 }
 
 export interface Fence extends Point {

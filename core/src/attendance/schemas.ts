@@ -51,7 +51,7 @@ export const newClockEvent = z.object({
   lat: latitude,
   lng: longitude,
   accuracy_m: z.number().nullish(),
-  mocked: z.boolean().optional(),
+  mocked: z.boolean().nullish(),
 });
 export type NewClockEvent = z.infer<typeof newClockEvent>;
 

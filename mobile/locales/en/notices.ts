@@ -18,6 +18,8 @@ export const notices = {
   },
   flagged: {
     auto_closed: '{{name}}: no clock-out',
+    own: 'You didn’t clock out. When did you finish?',
+    deactivated: '{{name}}: deactivated while on shift',
     long_shift: '{{name}}: a shift over 12 hours',
   },
   outOfRange: '{{equipment}}: {{value}} °C, out of range',

@@ -18,6 +18,8 @@ export const notices = {
   },
   flagged: {
     auto_closed: '{{name}}: pamaina nebaigta',
+    own: 'Nepažymėjote pamainos pabaigos. Kada baigėte?',
+    deactivated: '{{name}}: narystė išjungta pamainos metu',
     long_shift: '{{name}}: pamaina ilgesnė nei 12 val.',
   },
   outOfRange: '{{equipment}}: {{value}} °C, neatitinka normos',

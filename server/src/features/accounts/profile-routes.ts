@@ -4,6 +4,7 @@ import {
   userChange,
   type Me,
 } from '@shift-staff/core/accounts/schemas';
+import { compareNames } from '@shift-staff/core/shared/order';
 import { done } from '@shift-staff/core/shared/schemas';
 import { toIso } from '@shift-staff/core/shared/time';
 import { eq } from 'drizzle-orm';
@@ -26,8 +27,8 @@ async function readMe(services: Services, actor: Actor): Promise<Me> {
     user: actor.user,
     memberships: actor.memberships.toSorted(
       (one, other) =>
-        one.business_name.localeCompare(other.business_name) ||
-        one.location.name.localeCompare(other.location.name),
+        compareNames(one.business_name, other.business_name) ||
+        compareNames(one.location.name, other.location.name),
     ),
     open_shift: open_shifts[0] ?? null,
     open_shifts,

@@ -3,6 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { Client, DEMO_KEY, outcome } from '../../testing/client';
 import { clock, newCafe } from '../../testing/fixtures';
 import { startTestServer } from '../../testing/test-server';
+import { sha256 } from './sessions';
 
 const server = await startTestServer({
   env: { REQUESTS_PER_MINUTE: '50', FAILURES_PER_MINUTE: '3' },
@@ -44,6 +45,17 @@ test('signing out ends that session and its socket, and no other', async () => {
     await live.closed,
     await readMe(laptop),
   ]).toEqual(['401 no_session', 4401, '200']);
+});
+
+test('a token’s hash ends its session, and opens nothing', async () => {
+  const person = await server.signIn('Signed Out Offline');
+  const token_hash = sha256(person.token);
+  expect(await readMe(new Client(server.url, token_hash))).toBe(
+    '401 no_session',
+  );
+  expect(await readMe(person)).toBe('200');
+  await server.stranger.post('/auth/sign-out', { token_hash });
+  expect(await readMe(person)).toBe('401 no_session');
 });
 
 test('deleting an account ends its sign-in and keeps the employer’s records', async () => {

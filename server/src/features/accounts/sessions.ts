@@ -4,7 +4,7 @@ import { eq, lt } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Actor, Authenticate } from '../../platform/access';
 import { batched } from '../../platform/database/batched';
-import type { Db } from '../../platform/database/database';
+import type { Database } from '../../platform/database/database';
 import { statement } from '../../platform/database/query';
 import {
   sessions,
@@ -102,18 +102,21 @@ export function openSession(
 }
 
 export async function endSession(
-  tx: Db,
-  { token_hash, user, memberships: [membership] }: Actor,
+  db: Database,
+  token_hash: string,
 ): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.token_hash, token_hash));
-  // Closes the sockets that the session opened, which it needed a membership for.
-  if (membership)
-    await publish(tx, {
-      type: 'access.updated',
-      location_id: membership.location_id,
-      id: user.id,
-      user_ids: [user.id],
-    });
+  const { user, memberships } = found(await readActors(db, [[token_hash]]));
+  await db.transaction(async (tx) => {
+    await tx.delete(sessions).where(eq(sessions.token_hash, token_hash));
+    // Closes the sockets that the session opened, which it needed a membership for.
+    if (memberships[0])
+      await publish(tx, {
+        type: 'access.updated',
+        location_id: memberships[0].location_id,
+        id: user.id,
+        user_ids: [user.id],
+      });
+  });
 }
 
 export async function forgetExpired({ db, clock }: Services): Promise<void> {

@@ -1,6 +1,7 @@
 import {
   demoKey,
   demoPerson,
+  lateSignOut,
   session,
   signIn,
   signInOptions,
@@ -96,7 +97,24 @@ export async function signInRoutes(
       },
     },
     async ({ actor }) => {
-      await db.transaction((tx) => endSession(tx, actor));
+      await endSession(db, actor.token_hash);
+      return { ok: true as const };
+    },
+  );
+
+  api.post(
+    '/auth/sign-out',
+    {
+      schema: {
+        summary:
+          'End a session by its token’s hash, for a device that signed out while offline',
+        'x-access': 'public',
+        body: lateSignOut,
+        response: { 200: done },
+      },
+    },
+    async ({ body, ip }) => {
+      await limitGuesses(ip, () => endSession(db, body.token_hash));
       return { ok: true as const };
     },
   );

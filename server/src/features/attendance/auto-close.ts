@@ -40,9 +40,12 @@ export function closeWithoutEnd(
   { db, clock }: Services,
   which: SQL,
 ): Promise<void> {
+  const flag = 'auto_closed';
   return db.transaction(async (tx) => {
-    for (const shift of await closeUnfinished(tx, which, 'auto_closed'))
-      await noticeFlag(tx, shift, 'auto_closed', clock.now());
+    // Their request has already told the managers, and is the answer that the person would give.
+    await closeUnfinished(tx, sql`${which} and ${isSaidToBeOver}`, flag);
+    for (const shift of await closeUnfinished(tx, which, flag))
+      await noticeFlag(tx, shift, { flag, now: clock.now() });
   });
 }
 
@@ -61,12 +64,12 @@ export async function closeForgottenShifts(services: Services): Promise<void> {
 export async function closeShiftsOfDeactivated(
   tx: Db,
   membershipIds: string[],
+  { by, now }: { by: string; now: number },
 ): Promise<void> {
-  await closeUnfinished(
-    tx,
-    inArray(shifts.membership_id, membershipIds),
-    'deactivated',
-  );
+  const flag = 'deactivated';
+  const theirs = inArray(shifts.membership_id, membershipIds);
+  for (const shift of await closeUnfinished(tx, theirs, flag))
+    await noticeFlag(tx, shift, { flag, by, now });
 }
 
 /** An open shift whose person has said when it ended, and waits for a manager to agree. */

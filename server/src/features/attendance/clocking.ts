@@ -146,7 +146,11 @@ async function clockOut({ db }: Services, attempt: Attempt): Promise<Clocked> {
   }
   if (stored.needs_review)
     await db.transaction((tx) =>
-      noticeFlag(tx, shift, 'long_shift', attempt.now),
+      noticeFlag(tx, shift, {
+        flag: 'long_shift',
+        by: shift.user_id,
+        now: attempt.now,
+      }),
     );
   return { event, shift: { ...shift, ...stored } };
 }

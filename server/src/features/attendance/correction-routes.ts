@@ -15,6 +15,7 @@ import { found } from '../../platform/refusal';
 import { listCorrections, readCorrection } from './correction-queries';
 import { decide, propose, withdraw, type Proposal } from './corrections';
 import { visibleScope } from './scope';
+import { attachStartRequests } from './start-requests';
 
 export function correctionRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -98,8 +99,11 @@ export function correctionRoutes(api: Api, services: Services): void {
         response: { 200: pageOf(correction) },
       },
     },
-    ({ actor, query }) =>
-      listCorrections(db, visibleScope(actor, query), query),
+    async ({ actor, query }) => {
+      const scope = visibleScope(actor, query);
+      await attachStartRequests(db);
+      return listCorrections(db, scope, query);
+    },
   );
 
   api.get(
@@ -112,7 +116,10 @@ export function correctionRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    ({ actor, params }) => readCorrection(db, actor, params.id),
+    async ({ actor, params }) => {
+      await attachStartRequests(db);
+      return readCorrection(db, actor, params.id);
+    },
   );
 
   api.post(

@@ -108,6 +108,8 @@ describe('a forgotten clock-out', () => {
     expect((await trail(shift)).state).toBe('open');
 
     expect(outcome(await clock(staff, 'in', location))).toBe('200');
+    expect(await noticesOf(staff)).toEqual([]);
+    expect(await noticesOf(manager)).toEqual(['correction_requested']);
     await decide(manager, request);
     expect(await shifts()).toMatchObject([{ state: 'open' }, { minutes: 360 }]);
   });
@@ -146,6 +148,8 @@ describe('a forgotten clock-out', () => {
     expect(await shifts('&needs_review=true')).toMatchObject([
       { state: 'auto_closed', flags: ['deactivated'] },
     ]);
+    expect(await noticesOf(owner)).toEqual(['shift_flagged deactivated']);
+    expect(await noticesOf(manager)).toEqual([]);
     expect(outcome(await correct(staff, shift, null, mon('11:25')))).toBe(
       '403 forbidden',
     );
@@ -178,6 +182,39 @@ describe('working without a clock-in', () => {
       out_distance_m: 40,
     });
     expect((await trail(body.shift)).events).toMatchObject([{ type: 'out' }]);
+  });
+
+  test('a start asked for at 07:56 and a clock-in at 08:10 make one shift from 07:56', async () => {
+    at(mon('07:56'));
+    const id = randomUUID();
+    const ask = () => correct(staff, missed, mon('07:56'), null, { id });
+    await ask();
+    const shift = await work(
+      server,
+      staff,
+      location,
+      mon('08:10'),
+      mon('16:00'),
+    );
+    expect((await ask()).body).toMatchObject({
+      kind: 'change',
+      shift_id: shift.id,
+      before_started_at: vilnius(mon('08:10')),
+      started_at: vilnius(mon('07:56')),
+      ended_at: vilnius(mon('16:00')),
+    });
+    expect((await total()).minutes).toBe(470);
+
+    await decide(manager, { id });
+    expect(await total()).toMatchObject({ shifts: 1, minutes: 484 });
+  });
+
+  test('the evening half of a split shift is not stretched back to the morning’s request', async () => {
+    at(mon('07:00'));
+    const { body: request } = await correct(staff, missed, mon('07:00'));
+    await work(server, staff, location, mon('17:00'), mon('21:00'));
+    expect(outcome(await decide(manager, request))).toBe('409 shift_overlap');
+    expect((await total()).minutes).toBe(240);
   });
 
   test('adding the end replaces the request, so nobody approves hours unseen', async () => {

@@ -24,6 +24,7 @@ import { closeForgottenShifts } from './auto-close';
 import { findCorrection, readCorrection } from './correction-queries';
 import { requireAccessToHours } from './scope';
 import { noticeDecision, noticeRequest } from './shift-notices';
+import { attachStartRequests } from './start-requests';
 import {
   corrected,
   lockShift,
@@ -55,6 +56,7 @@ async function amend(
   change: (sheet: Timesheet) => Promise<void>,
 ): Promise<Correction> {
   await closeForgottenShifts(services);
+  await attachStartRequests(services.db);
   return services.db.transaction(async (tx) => {
     await change(
       await lockTimesheet(tx, { location_id, user_id }, services.clock.now()),
@@ -162,7 +164,9 @@ export function propose(
         earlier.requested_by === by &&
         earlier.user_id === user_id &&
         earlier.location_id === location_id &&
-        earlier.kind === kind;
+        // A request for a start may since have become a change.
+        (earlier.kind === kind ||
+          (kind === 'add' && earlier.kind === 'change'));
       if (isRepeat) return;
       throw new Refusal('id_taken');
     }

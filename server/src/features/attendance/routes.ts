@@ -8,6 +8,7 @@ import {
   totalsQuery,
   workingCount,
 } from '@shift-staff/core/attendance/schemas';
+import { compareNames } from '@shift-staff/core/shared/order';
 import { idParams, pageOf } from '@shift-staff/core/shared/schemas';
 import { requireOwner } from '../../platform/access';
 import type { Services } from '../../platform/feature';
@@ -18,6 +19,7 @@ import { recordClockEvent } from './clocking';
 import { readTrail } from './correction-queries';
 import { visibleScope } from './scope';
 import { countWorking, listShifts, totalsByPerson } from './shift-queries';
+import { attachStartRequests } from './start-requests';
 
 export function attendanceRoutes(api: Api, services: Services): void {
   api.post(
@@ -63,6 +65,7 @@ export function attendanceRoutes(api: Api, services: Services): void {
     },
     async ({ actor, params }) => {
       await closeForgottenShifts(services);
+      await attachStartRequests(services.db);
       return readTrail(services.db, actor, params.id);
     },
   );
@@ -98,7 +101,10 @@ export function attendanceRoutes(api: Api, services: Services): void {
     async ({ actor, params }) => {
       requireOwner(actor, params.id);
       await closeForgottenShifts(services);
-      return wholeList(await countWorking(services.db, params.id));
+      const counts = await countWorking(services.db, params.id);
+      return wholeList(
+        counts.sort((one, other) => compareNames(one.name, other.name)),
+      );
     },
   );
 }

@@ -28,11 +28,11 @@ async function noticeAbout(
   return { location_id, subject_id: id, details, created_at: toIso(now) };
 }
 
+/** Tells the managers, less whoever caused the flag. Only of a missed clock-out does the person hear too. */
 export async function noticeFlag(
   tx: Db,
   shift: Subject,
-  flag: ShiftFlag,
-  now: number,
+  { flag, by, now }: { flag: ShiftFlag; by?: string; now: number },
 ): Promise<void> {
   const { user_id } = shift;
   const notice = await noticeAbout(tx, shift, user_id, now);
@@ -43,9 +43,11 @@ export async function noticeFlag(
       kind: 'shift_flagged',
       details: { ...notice.details, user_id, flag },
     },
-    flag === 'auto_closed'
-      ? { role: 'manager', user_ids: [user_id] }
-      : { role: 'manager', except: user_id },
+    {
+      role: 'manager',
+      user_ids: flag === 'auto_closed' ? [user_id] : [],
+      except: by,
+    },
   );
 }
 

@@ -1,31 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { outcome, type Client } from '../../testing/client';
-import { clock, newCafe, vilnius } from '../../testing/fixtures';
+import { outcome } from '../../testing/client';
+import { newCafe, vilnius } from '../../testing/fixtures';
 import {
   csvRecords,
   exportReport,
   printedRows,
 } from '../../testing/report-fixtures';
 import { startTestServer } from '../../testing/test-server';
+import { correct, work } from '../../testing/timesheets';
 
 const server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
 afterAll(() => server.stop());
-
-async function work(
-  person: Client,
-  location: object,
-  start: string,
-  end?: string,
-) {
-  server.clock.set(vilnius(start));
-  const { body } = await clock(person, 'in', location);
-  if (end) {
-    server.clock.set(vilnius(end));
-    await clock(person, 'out', location);
-  }
-  return body.shift;
-}
 
 async function cafeInJanuary() {
   server.clock.set(vilnius('2027-01-30 09:00'));
@@ -37,6 +23,7 @@ test('a week of shifts is one row each with minutes, and 3 × 7 h 20 totals 22.0
   const zydrune = await hire('Žydrūnė Šležaitė');
   for (const day of ['07', '08', '11', '14', '15'])
     await work(
+      server,
       zydrune,
       location,
       `2027-02-${day} 08:00`,
@@ -58,6 +45,10 @@ test('a week of shifts is one row each with minutes, and 3 × 7 h 20 totals 22.0
       started_at: `2027-02-${day} 08:00`,
       ended_at: `2027-02-${day} 15:20`,
       minutes: '440',
+      in_distance_m: '40',
+      in_accuracy_m: '10',
+      out_distance_m: '40',
+      out_accuracy_m: '10',
     })),
   );
 
@@ -68,6 +59,7 @@ test('a week of shifts is one row each with minutes, and 3 × 7 h 20 totals 22.0
   expect(printedRows(page.body)[0]).toBe(
     'Žydrūnė Šležaitė | 3 | 1320 | 22 val. 0 min. | 22,00 | ',
   );
+  expect(page.body.toString()).toContain('Atstumas: 40 ±10 m');
 });
 
 test('a shift belongs to the day on which it starts, in its own location’s zone', async () => {
@@ -76,10 +68,10 @@ test('a shift belongs to the day on which it starts, in its own location’s zon
     name: 'London',
     timezone: 'Europe/London',
   });
-  await work(staff, location, '2027-01-31 18:30', '2027-02-01 01:15');
-  await work(staff, location, '2027-02-08 00:30', '2027-02-08 01:00');
-  await work(owner, london, '2027-02-08 01:30', '2027-02-08 02:30');
-  await work(staff, location, '2027-03-27 22:00', '2027-03-28 06:00');
+  await work(server, staff, location, '2027-01-31 18:30', '2027-02-01 01:15');
+  await work(server, staff, location, '2027-02-08 00:30', '2027-02-08 01:00');
+  await work(server, owner, london, '2027-02-08 01:30', '2027-02-08 02:30');
+  await work(server, staff, location, '2027-03-27 22:00', '2027-03-28 06:00');
 
   const between = async (from: string, to: string) =>
     csvRecords(
@@ -108,12 +100,12 @@ test('a shift belongs to the day on which it starts, in its own location’s zon
 test('shifts without an end are flagged and left out of the totals, until corrected', async () => {
   const { location, owner, manager, staff, hire } = await cafeInJanuary();
   const leaver = await hire('Rokas Žukas');
-  await work(leaver, location, '2027-02-08 08:00');
+  await work(server, leaver, location, '2027-02-08 08:00');
   await manager.patch(`/memberships/${leaver.membership.id}`, {
     active: false,
   });
-  const forgotten = await work(staff, location, '2027-02-08 09:00');
-  await work(manager, location, '2027-02-09 00:30');
+  const forgotten = await work(server, staff, location, '2027-02-08 09:00');
+  await work(server, manager, location, '2027-02-09 00:30');
   server.clock.set(vilnius('2027-02-09 07:00'));
 
   expect(csvRecords((await exportReport(owner, location)).body)).toMatchObject([
@@ -122,7 +114,13 @@ test('shifts without an end are flagged and left out of the totals, until correc
       minutes: '',
       flags: 'Deactivated on shift, Waiting for review',
     },
-    { person: 'Tom Baker', minutes: '', ended_at: '', state: 'Auto-closed' },
+    {
+      person: 'Tom Baker',
+      minutes: '',
+      ended_at: '',
+      out_distance_m: '',
+      state: 'Auto-closed',
+    },
     { person: 'Greta Mockutė', minutes: '', state: 'Open' },
   ]);
   const page = (await exportReport(owner, location, { format: 'html' })).body;
@@ -150,9 +148,17 @@ test('shifts without an end are flagged and left out of the totals, until correc
     csvRecords((await exportReport(owner, location)).body)[1],
   ).toMatchObject({
     minutes: '490',
-    flags: expect.stringContaining('Corrected'),
+    flags: 'No clock-out, Corrected, Request waiting',
     corrections: 'Forgot (Greta Mockutė, was 2027-02-08 09:00 – ?)',
   });
+
+  // A missed shift that is only asked for has no row, so the note is its only trace.
+  const missed = { location_id: location.id, user_id: staff.id };
+  await correct(staff, missed, '2027-02-08 04:00', '2027-02-08 06:00');
+  await correct(staff, missed, '2027-02-07 04:00', '2027-02-07 06:00');
+  expect(
+    (await exportReport(owner, location, { format: 'html' })).body.toString(),
+  ).toContain('may change the totals: 2.');
 });
 
 test('staff export nothing, and a manager only their own locations', async () => {

@@ -1,28 +1,12 @@
-import type { Shift } from '@shift-staff/core/attendance/schemas';
 import { compareNames } from '@shift-staff/core/shared/order';
-import { sql, type SQL } from 'drizzle-orm';
-import { rows } from '../../platform/database/query';
-import { shifts } from '../../platform/database/tables/attendance';
 import { listed, localStamp, withDecimalMark } from './cells';
-import { inPages } from './pages';
 import type { Report, Row, Scope, Site, Summary } from './report';
-
-interface AppliedCorrection {
-  reason: string;
-  by: string;
-  before_started_at: string | null;
-  before_ended_at: string | null;
-}
-
-interface ShiftRecord extends Pick<
-  Shift,
-  'id' | 'user_id' | 'display_name' | 'minutes' | 'state' | 'flags'
-> {
-  started_ms: number;
-  ended_ms: number | null;
-  needs_review: boolean;
-  corrections: AppliedCorrection[] | null;
-}
+import {
+  shiftPages,
+  waitingRequests,
+  type AppliedCorrection,
+  type ShiftRecord,
+} from './shift-records';
 
 interface Total {
   person: string;
@@ -30,24 +14,6 @@ interface Total {
   minutes: number;
   open: number;
   auto_closed: number;
-}
-
-function selectShifts(where: SQL, order: SQL): SQL {
-  return sql`
-    select shifts.id, user_id, display_name, minutes, state, flags, needs_review,
-      date_part('epoch', started_at) * 1000 as started_ms,
-      date_part('epoch', ended_at) * 1000 as ended_ms,
-      case when flags <> '{}' or state = 'void' then (
-        select json_agg(json_build_object(
-          'reason', reason, 'by', decider.display_name,
-          'before_started_at', before_started_at, 'before_ended_at', before_ended_at
-        ) order by position)
-        from shift_corrections applied join users decider on decider.id = decided_by
-        where shift_id = shifts.id and applied.state = 'applied' and kind <> 'confirm'
-      ) end as corrections
-    from shifts
-      join users on users.id = user_id
-    where ${where} order by ${order}`;
 }
 
 function correctionText(
@@ -67,8 +33,18 @@ function correctionText(
   return `${reason} (${listed([by, before])})`;
 }
 
-function shiftRow(scope: Scope, site: Site, shift: ShiftRecord): Row {
+const fixText = (distance: number | null, accuracy: number | null): string =>
+  distance === null ? '' : `${distance} ±${accuracy} m`;
+
+function shiftRow(
+  scope: Scope,
+  site: Site,
+  shift: ShiftRecord,
+  isAskedAbout: boolean,
+): Row {
   const { words } = scope;
+  const { in_distance_m, in_accuracy_m, out_distance_m, out_accuracy_m } =
+    shift;
   const started_at = localStamp(shift.started_ms, site);
   return {
     date: started_at.slice(0, 10),
@@ -77,15 +53,22 @@ function shiftRow(scope: Scope, site: Site, shift: ShiftRecord): Row {
     started_at,
     ended_at: shift.ended_ms && localStamp(shift.ended_ms, site),
     minutes: shift.minutes,
+    in_distance_m,
+    in_accuracy_m,
+    out_distance_m,
+    out_accuracy_m,
+    in_fix: fixText(in_distance_m, in_accuracy_m),
+    out_fix: fixText(out_distance_m, out_accuracy_m),
     state: words.shiftStates[shift.state],
     flags: listed([
       ...shift.flags.map((flag) => words.shiftFlags[flag]),
       shift.needs_review && words.needsReview,
+      isAskedAbout && words.askedAbout,
     ]),
     corrections: shift.corrections
       ?.map((each) => correctionText(scope, site, each))
       .join('\n'),
-    look: shift.needs_review ? 'attention' : undefined,
+    look: shift.needs_review || isAskedAbout ? 'attention' : undefined,
   };
 }
 
@@ -107,6 +90,7 @@ function totalsSummary(
   { words, lang }: Scope,
   people: Total[],
   all: Total,
+  requests: number,
 ): Summary {
   const totalRow = ({
     person,
@@ -139,32 +123,36 @@ function totalsSummary(
       people.length > 0
         ? [...sorted.map(totalRow), { ...totalRow(all), look: 'total' }]
         : [],
-    note:
-      all.open + all.auto_closed > 0
-        ? words.uncounted(all.open, all.auto_closed)
-        : undefined,
+    note: listed(
+      [
+        all.open + all.auto_closed > 0 &&
+          words.uncounted(all.open, all.auto_closed),
+        requests > 0 && words.undecided(requests),
+      ],
+      ' ',
+    ),
   };
 }
 
 export function attendanceReport(scope: Scope): Report {
   const people = new Map<string, Total>();
   const all = noTotal(scope.words.total);
+  let requests = 0;
 
   async function* pages(site: Site): AsyncGenerator<Row[]> {
-    for await (const page of inPages(scope, site, {
-      table: shifts,
-      time: shifts.started_at,
-      pageSize: 500,
-      read: (where, order) =>
-        rows<ShiftRecord>(scope.db, selectShifts(where, order)),
-    })) {
+    const waiting = await waitingRequests(scope, site);
+    const askedAbout = new Set(waiting);
+    requests += waiting.length;
+    for await (const page of shiftPages(scope, site)) {
       for (const shift of page) {
         const own = people.get(shift.user_id) ?? noTotal(shift.display_name);
         people.set(shift.user_id, own);
         addShift(own, shift);
         addShift(all, shift);
       }
-      yield page.map((shift) => shiftRow(scope, site, shift));
+      yield page.map((shift) =>
+        shiftRow(scope, site, shift, askedAbout.has(shift.id)),
+      );
     }
   }
 
@@ -178,21 +166,27 @@ export function attendanceReport(scope: Scope): Report {
       'state',
       'flags',
       'corrections',
+      'in_distance_m',
+      'in_accuracy_m',
+      'out_distance_m',
+      'out_accuracy_m',
       'person_id',
     ],
     sections: [
       {
         title: scope.words.shifts,
         columns: [
-          { field: 'person', width: 23 },
-          { field: 'started_at', width: 17 },
-          { field: 'ended_at', width: 17 },
+          { field: 'person', width: 20 },
+          { field: 'started_at', width: 19, under: ['in_fix'] },
+          { field: 'ended_at', width: 19, under: ['out_fix'] },
           { field: 'minutes', width: 10, numeric: true },
-          { field: 'state', width: 33, under: ['flags', 'corrections'] },
+          { field: 'state', width: 32, under: ['flags', 'corrections'] },
         ],
         pages,
       },
     ],
-    summaries: () => [totalsSummary(scope, [...people.values()], all)],
+    summaries: () => [
+      totalsSummary(scope, [...people.values()], all, requests),
+    ],
   };
 }

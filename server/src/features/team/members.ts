@@ -1,3 +1,4 @@
+import { compareNames } from '@shift-staff/core/shared/order';
 import { toIso } from '@shift-staff/core/shared/time';
 import { isAtLeast, mayHandle } from '@shift-staff/core/team/roles';
 import type {
@@ -34,9 +35,6 @@ import {
   requireSeat,
 } from './roster';
 
-// The embedded database has no Lithuanian collation.
-const byName = new Intl.Collator('lt');
-
 async function findMembers(
   db: Db,
   where: SQL | undefined,
@@ -66,7 +64,7 @@ export async function listMembers(
     ),
   );
   return members.sort((one, other) =>
-    byName.compare(one.display_name, other.display_name),
+    compareNames(one.display_name, other.display_name),
   );
 }
 
@@ -74,6 +72,7 @@ export async function listMembers(
 async function withdrawTrust(
   tx: Db,
   changed: Membership[],
+  actor: Actor,
   now: number,
 ): Promise<void> {
   const places = changed.map((each) => each.location_id);
@@ -94,6 +93,7 @@ async function withdrawTrust(
   await closeShiftsOfDeactivated(
     tx,
     changed.filter((each) => !each.active).map((each) => each.id),
+    { by: actor.user.id, now },
   );
 }
 
@@ -146,7 +146,7 @@ export async function changeMembership(
     if (role === 'owner' && active)
       await grantOwnership(tx, business.id, before.user_id);
     if (!active || !isAtLeast(role, before.role))
-      await withdrawTrust(tx, changed, clock.now());
+      await withdrawTrust(tx, changed, actor, clock.now());
     await requireAnOwner(tx, business);
     await announceMembers(tx, changed);
     return { ...before, role, active };
@@ -171,7 +171,7 @@ export async function leaveAllBusinesses(
         and(inBusiness(businessId), eq(memberships.user_id, actor.user.id)),
       )
       .returning();
-    await withdrawTrust(tx, changed, now);
+    await withdrawTrust(tx, changed, actor, now);
     if ((await activePeople(tx, businessId)).length > 0)
       await requireAnOwner(tx, business);
     await announceMembers(tx, changed);

@@ -18,6 +18,12 @@ export const en = {
     duration: 'Time worked',
     shifts: 'Shifts',
     uncounted: 'Not counted',
+    in_distance_m: 'In, distance, m',
+    in_accuracy_m: 'In, accuracy, m',
+    out_distance_m: 'Out, distance, m',
+    out_accuracy_m: 'Out, accuracy, m',
+    in_fix: 'Distance',
+    out_fix: 'Distance',
     state: 'State',
     flags: 'Flags',
     corrections: 'Corrections',
@@ -74,6 +80,8 @@ export const en = {
   totals: 'Totals per person',
   uncounted: (open: number, unended: number): string =>
     `Left out of the totals until they have an end: still open ${open}, without a clock-out ${unended}.`,
+  undecided: (requests: number): string =>
+    `Requests that wait for a decision and may change the totals: ${requests}.`,
   shiftStates: {
     open: 'Open',
     closed: 'Closed',
@@ -88,6 +96,7 @@ export const en = {
     corrected: 'Corrected',
   },
   needsReview: 'Waiting for review',
+  askedAbout: 'Request waiting',
   was: 'was',
 
   tasks: 'Tasks',

@@ -19,6 +19,12 @@ export const lt: Words = {
     duration: 'Dirbta',
     shifts: 'Pamainos',
     uncounted: 'Neįskaityta',
+    in_distance_m: 'Atstumas pradedant, m',
+    in_accuracy_m: 'Tikslumas pradedant, m',
+    out_distance_m: 'Atstumas baigiant, m',
+    out_accuracy_m: 'Tikslumas baigiant, m',
+    in_fix: 'Atstumas',
+    out_fix: 'Atstumas',
     state: 'Būsena',
     flags: 'Žymos',
     corrections: 'Pataisymai',
@@ -74,6 +80,8 @@ export const lt: Words = {
   totals: 'Suvestinė pagal darbuotoją',
   uncounted: (open, unended) =>
     `Pamainos be pabaigos į sumas neįskaitytos: dar vyksta – ${open}, pabaiga nepažymėta – ${unended}.`,
+  undecided: (requests) =>
+    `Sprendimo laukiančių prašymų, kurie gali pakeisti sumas: ${requests}.`,
   shiftStates: {
     open: 'Vyksta',
     closed: 'Baigta',
@@ -88,6 +96,7 @@ export const lt: Words = {
     corrected: 'Pataisyta',
   },
   needsReview: 'Laukia peržiūros',
+  askedAbout: 'Laukia prašymas',
   was: 'buvo',
 
   tasks: 'Užduotys',
