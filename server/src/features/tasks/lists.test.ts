@@ -113,6 +113,31 @@ test('paging skips nothing when deadlines tie and tasks are completed meanwhile'
   expect(seen).toEqual(made.map(({ id }) => id).sort());
 });
 
+test('tasks that are due together go by priority, then by title, on every page size', async () => {
+  const cafe = await newCafe(server);
+  const long = `Z${'🧽'.repeat(30)} ${'ž'.repeat(50)}`;
+  const expected = [
+    ['high', 'Wipe the bar'],
+    ['normal', 'count the till'],
+    ['normal', 'Empty the bins'],
+    ['normal', long],
+    ['low', 'Air the cellar'],
+  ];
+  for (const [priority, title] of expected.toReversed())
+    await addTask(cafe, { priority, title });
+
+  const inOrder = expected.map(([, title]) => title);
+  for (const person of [cafe.staff, cafe.manager])
+    for (const limit of [1, 50])
+      expect(titles(await listed(person, cafe, `team&limit=${limit}`))).toEqual(
+        inOrder,
+      );
+  const agenda = await cafe.staff.get(
+    `/tasks/agenda?location=${cafe.location.id}`,
+  );
+  expect(titles(agenda.due_today)).toEqual(inOrder);
+});
+
 test("the agenda holds the caller's day in full, however much is overdue", async () => {
   const cafe = await newCafe(server);
   const checklist_id = (await addChecklist(cafe)).id;

@@ -34,8 +34,19 @@ import { viewerAt } from './access';
 import { vacantAssignments } from './directory';
 import { describeInFull, describeTasks } from './views';
 
-const SORTED_BY = { open: 'due_at', done: 'completed_at' } as const;
-const sortKey = z.tuple([instantInput, id]);
+/** With the column that the database derives from priority and title. */
+type SortableTask = TaskRow & { precedence: string };
+
+const SORTED_BY = {
+  open: ['due_at', 'precedence', 'id'],
+  done: ['completed_at', 'id'],
+} as const;
+
+const precedence = z.string().regex(/^[^\0]*$/);
+const SORT_KEYS: Record<keyof typeof SORTED_BY, z.ZodType<string[]>> = {
+  open: z.tuple([instantInput, precedence, id]),
+  done: z.tuple([instantInput, id]),
+};
 
 interface Search {
   location: string;
@@ -51,10 +62,10 @@ interface Search {
  * Reads at most `limit` rows from an index for each assignment and merges them,
  * so the cost does not depend on how many tasks other people have.
  */
-function findTasks(db: Db, search: Search): Promise<TaskRow[]> {
+function findTasks(db: Db, search: Search): Promise<SortableTask[]> {
   const { location, assignments, state, where, limit } = search;
   const way = search.latestFirst ? 'desc' : 'asc';
-  const order = sql.raw(`${SORTED_BY[state]} ${way}, id ${way}`);
+  const order = sql.raw(SORTED_BY[state].map((by) => `${by} ${way}`).join());
   const first = (scope: SQL): SQL => sql`
     select * from tasks where ${and(scope, sql`state = ${state}`, where)}
     order by ${order} limit ${limit}`;
@@ -97,9 +108,10 @@ export async function listTasks(
 
   const state = filter === 'done' ? 'done' : 'open';
   const latestFirst = state === 'done';
-  const time = sql.raw(SORTED_BY[state]);
+  const columns = SORTED_BY[state];
+  const time = sql.raw(columns[0]);
   const beyond = sql.raw(latestFirst ? '<' : '>');
-  const after = readCursor(query.cursor, sortKey);
+  const after = readCursor(query.cursor, SORT_KEYS[state]);
   const found = await findTasks(db, {
     location,
     assignments: await assignmentsUnder(db, query, viewer),
@@ -111,13 +123,10 @@ export async function listTasks(
       from ? sql`${time} >= ${startOfDay(from, timezone)}` : undefined,
       to ? sql`${time} < ${endOfDay(to, timezone)}` : undefined,
       query.food_safety && sql`food_safety`,
-      after && sql`(${time}, id) ${beyond} (${after[0]}, ${after[1]})`,
+      after && sql`(${sql.raw(columns.join())}) ${beyond} ${after}`,
     ),
   });
-  const page = toPage(found, limit, (last) => [
-    last[SORTED_BY[state]],
-    last.id,
-  ]);
+  const page = toPage(found, limit, (last) => columns.map((by) => last[by]));
   return { ...page, items: await describeTasks(db, page.items, now, viewer) };
 }
 
