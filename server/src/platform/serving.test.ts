@@ -28,6 +28,7 @@ test('the log tells what happened to whom, and holds no token, code or coordinat
   // The database's own error quotes the row that it refused.
   await server.sql('alter table clock_events add unknown int not null');
   await clock(staff, 'in', location);
+  await server.sql('alter table clock_events drop unknown');
 
   const ofClocking = { route: '/clock-events', user_id: staff.id };
   await vi.waitFor(() =>
@@ -88,4 +89,18 @@ test('scripts are compressed and kept for good, the page is checked each time, a
     });
     expect(rawPayload.length).toBeLessThan(plain.rawPayload.length / 2);
   }
+});
+
+test('a blank query parameter counts as not given', async () => {
+  const { staff, location } = await newCafe(server);
+  await clock(staff, 'in', location);
+  const blanks = 'state=&from=&to=&user=&cursor=';
+  const { items } = await staff.get(
+    `/shifts?location=${location.id}&${blanks}`,
+  );
+  expect(items).toMatchObject([{ user_id: staff.id, state: 'open' }]);
+  expect(await staff.send('GET', `/shifts?location=&${blanks}`)).toMatchObject({
+    status: 400,
+    body: { field: 'location' },
+  });
 });

@@ -7,6 +7,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import { parse } from 'node:querystring';
 import type { Authenticate } from '../access';
 import type { Feature, Services } from '../feature';
 import type { Hub } from '../live/hub';
@@ -25,6 +26,13 @@ interface AppParts {
   features: Feature[];
   authenticate: Authenticate;
   hub: Hub;
+}
+
+/** A parameter that is left blank, as in `?from=&to=`, is not given. */
+function filledParameters(query: string): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(parse(query)).filter(([, value]) => value !== ''),
+  );
 }
 
 function platformRoutes(api: Api, { db }: Services): void {
@@ -67,6 +75,7 @@ export async function createApp({
     requestTimeout: 300_000,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
+    routerOptions: { querystringParser: filledParameters },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
