@@ -173,6 +173,16 @@ test('a shift at the sister café is named, and is clocked out there', async ({
   await moveTo(page, fixAt(40, station));
   await button(page, /^Clock out$/).click();
   await expect(shown(page, /^Clocked out at/)).toBeVisible();
+
+  await test.step('standing there with the other one selected, one more tap clocks in', async () => {
+    await button(page, /^Clock in$/).click();
+    await expect(page.getByRole('alert')).toContainText(
+      'You seem to be at Station',
+    );
+    await button(page, 'Clock in at Station').click();
+    await expect(shown(page, '40 m from Station')).toBeVisible();
+    await expect(button(page, 'Station, switch location')).toBeVisible();
+  });
 });
 
 test('times follow the server and the site, whatever the phone says', async ({
@@ -204,7 +214,7 @@ test('a shift runs past midnight and a reload', async ({ server, open }) => {
   server.clock.set(vilnius('2027-02-01 00:30'));
   const page = await open(staff, { at: fixAt(40) });
   await expect(timer(page)).toHaveText('6 h');
-  await expect(shown(page, 'Since Yesterday 18:30')).toBeVisible();
+  await expect(shown(page, 'Since yesterday 18:30')).toBeVisible();
 
   server.clock.set(vilnius('2027-02-01 01:15'));
   await button(page, /^Clock out$/).click();

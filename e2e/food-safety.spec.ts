@@ -70,8 +70,10 @@ test('9 °C in a 0–5 fridge needs a note; an open app is told at once, and a c
   expect(await readings()).toHaveLength(1);
 
   const later = await open(owner);
-  await button(later, 'Notices, 1 unread').click();
-  await expect(shown(later, ALERT).first()).toBeVisible();
+  await expect(later.getByRole('alert')).toContainText(ALERT);
+  await button(later, 'Dismiss the notice').click();
+  await button(later, /^Notices$/).click();
+  await expect(shown(later, ALERT)).toBeVisible();
 });
 
 test('temperatures are read as people type them', async ({ server, open }) => {

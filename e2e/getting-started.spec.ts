@@ -57,7 +57,7 @@ test('an owner sets up a business, invites someone and adds a location', async (
     await goToTab(page, 'Team');
     await button(page, 'Invite someone').click();
     await button(page, 'Create invite code').click();
-    await button(page, 'Copy').click();
+    await button(page, 'Copy code').click();
     await expect(shown(page, 'Copied')).toBeVisible();
     const code = await page.evaluate(() => navigator.clipboard.readText());
     await button(page, 'Close').click();

@@ -135,7 +135,11 @@ test('totals leave out a forgotten shift until its end is approved, across locat
   await work(server, staff, location, '2027-02-08 09:00');
   server.clock.set(vilnius('2027-02-09 08:00'));
 
-  const office = await open(owner, { path: 'team', location });
+  // The owner follows Station, and still hears of what waits at Old Town.
+  const office = await open(owner, { location: station });
+  await expect(button(office, /2 shifts to review/)).toBeVisible();
+  await goToTab(office, 'Team');
+  await button(office, '0 Old Town').click();
   await choose(office, 'Hours');
   await choose(office, 'This month');
   await expect(totals(office)).toContainText('8:00Hours2Shifts');
@@ -147,7 +151,7 @@ test('totals leave out a forgotten shift until its end is approved, across locat
   const phone = await open(staff, { location });
   await button(phone, /When did you finish/).click();
   await field(phone, 'End').fill('17:10');
-  await choose(phone, 'Forgot to clock');
+  await expect(field(phone, 'Reason')).toHaveValue('Forgot to clock out');
   await button(phone, 'Send for approval').click();
   await expect(shown(phone, 'Off shift')).toBeVisible();
   await expect(button(phone, /When did you finish/)).toHaveCount(0);
@@ -157,7 +161,7 @@ test('totals leave out a forgotten shift until its end is approved, across locat
     .filter({ hasText: 'Tom Baker' })
     .click();
   await expect(office.getByTestId('shift').first()).toContainText(
-    'In: 40 m away ±10',
+    'In: 40 m away (±10 m)',
   );
   await button(office, /Request waiting/)
     .first()
@@ -235,14 +239,19 @@ test('an owner finds, promotes, deactivates and reactivates someone, and revokes
   const { owner, location, hire } = await newCafe(server);
   const zydrune = await hire('Žydrūnė Šležaitė');
   await work(server, zydrune, location, '2027-02-08 09:00');
-  await owner.post('/invites', { location_id: location.id, role: 'staff' });
+  const { code } = await owner.post('/invites', {
+    location_id: location.id,
+    role: 'staff',
+  });
   const phone = await open(zydrune);
   const office = await open(owner, { path: 'team' });
   await choose(office, 'People');
   await expect(office.getByTestId('member')).toHaveCount(4);
   await expectAccessible(office);
-  await button(office, /^Revoke /).click();
-  await inDialog(office, 'Revoke').click();
+  await button(office, code).click();
+  await expect(office.getByTestId('invite-code')).toHaveText(code);
+  await button(office, 'Revoke this invite').click();
+  await button(office, /^Revoke$/).click();
   await expect(shown(office, 'Open invites')).toHaveCount(0);
 
   await office.getByLabel('Search by name or role').fill('slez zyd');
@@ -254,6 +263,9 @@ test('an owner finds, promotes, deactivates and reactivates someone, and revokes
   await expect(shown(office, 'Deactivate this person?')).toBeVisible();
   await inDialog(office, 'Deactivate').click();
   await expect(phone.getByRole('tab')).toHaveCount(0);
+  await expect(phone.getByRole('dialog')).toContainText(
+    'You no longer have access to Old Town',
+  );
   await button(office, 'Reactivate').click();
   await expect(button(office, 'Deactivate')).toBeVisible();
   await button(office, 'See hours').click();

@@ -80,7 +80,9 @@ test('a week of shifts downloads as CSV with minutes, and prints in Lithuanian',
     expect(printed).toContain('Darbuotojas Pradžia Pabaiga Minutės');
     expect(printed).not.toContain('Export PDF');
   }
-  expect(pages.join().match(/ 45 Baigta/g)).toHaveLength(starts.length);
+  expect(pages.join().match(/ 45 40±10 \/ 40±10 Baigta/g)).toHaveLength(
+    starts.length,
+  );
 
   await button(page, 'Back').click();
   await expect(page.getByText('Darbo laiko ataskaita')).toHaveCount(0);

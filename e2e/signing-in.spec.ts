@@ -50,15 +50,79 @@ test('the demo link signs in as a sample person, and the next one finds nothing 
   }
 });
 
-test('signing in at an OpenID Connect issuer', async ({ open }) => {
+const VENDORS = [
+  {
+    name: 'Google',
+    iss: 'https://accounts.google.com',
+    page: '/o/oauth2/v2/auth',
+    keys: 'https://www.googleapis.com/oauth2/v3/certs',
+    asked: {
+      client_id: 'google-web',
+      response_type: 'id_token',
+      scope: 'openid profile',
+      prompt: 'select_account',
+    },
+    claims: { name: 'Tom Baker' },
+  },
+  {
+    name: 'Apple',
+    iss: 'https://appleid.apple.com',
+    page: '/auth/authorize',
+    keys: 'https://appleid.apple.com/auth/keys',
+    asked: { client_id: 'apple-web', response_type: 'code id_token' },
+    claims: {},
+  },
+];
+
+/** The local issuer answers for the vendors' pages and keys, so nothing leaves this machine. */
+async function standInForVendors(
+  page: Page,
+  issuer: Awaited<ReturnType<typeof startIssuer>>,
+) {
+  const realFetch = fetch;
+  globalThis.fetch = (url, options) =>
+    realFetch(
+      VENDORS.some(({ keys }) => keys === String(url))
+        ? `${issuer.url}/jwks`
+        : url,
+      options,
+    );
+  const questions: Record<string, string>[] = [];
+  for (const { iss, claims } of VENDORS)
+    await page.route(`${iss}/**`, async (route) => {
+      const { searchParams, pathname } = new URL(route.request().url());
+      const asked = Object.fromEntries(searchParams);
+      questions.push({ ...asked, pathname });
+      const { client_id: aud, nonce, state = '', redirect_uri } = asked;
+      const id_token = await issuer.sign({
+        iss,
+        aud,
+        nonce,
+        sub: 'same',
+        ...claims,
+      });
+      const location = `${redirect_uri}#${new URLSearchParams({ state, id_token })}`;
+      await route.fulfill({ status: 302, headers: { location } });
+    });
+  return { questions, stop: () => void (globalThis.fetch = realFetch) };
+}
+
+test('signing in at an OpenID Connect issuer, and at stand-ins for Google and Apple', async ({
+  open,
+}) => {
   const issuer = await startIssuer();
   const server = await startTestServer({
-    env: issuer.env,
+    env: {
+      ...issuer.env,
+      GOOGLE_WEB_CLIENT_ID: 'google-web',
+      APPLE_SERVICES_ID: 'apple-web',
+    },
     now: Date.now(),
     running: true,
   });
+  const page = await open(server.stranger);
+  const vendors = await standInForVendors(page, issuer);
   try {
-    const page = await open(server.stranger);
     const signIn = () => button(page, 'Continue with Company account').click();
 
     await test.step('an answer to some other attempt is refused', async () => {
@@ -86,7 +150,30 @@ test('signing in at an OpenID Connect issuer', async ({ open }) => {
     expect(await server.sql('select display_name from users')).toEqual([
       { display_name: 'Ieva Kairytė' },
     ]);
+
+    for (const { name, page: pathname, asked } of VENDORS) {
+      await button(page, /^Settings/).click();
+      await button(page, 'Sign out').click();
+      await button(page, `Continue with ${name}`).click();
+      // Apple gives no name on the web.
+      await expect(
+        name === 'Apple'
+          ? field(page, 'Your name')
+          : button(page, 'Create a business'),
+      ).toBeVisible();
+      expect(page.url()).not.toContain('id_token');
+      expect(vendors.questions.at(-1)).toMatchObject({
+        ...asked,
+        pathname,
+        response_mode: 'fragment',
+        redirect_uri: `${server.url}/app/`,
+      });
+    }
+    // Apple refuses to answer in the fragment if a scope is asked for.
+    expect(vendors.questions.at(-1)).not.toHaveProperty('scope');
+    expect(await server.sql('select from users')).toHaveLength(3);
   } finally {
+    vendors.stop();
     await server.stop();
     await issuer.stop();
   }
@@ -123,6 +210,25 @@ test('the app opens without its server, and only a refused session returns to Si
   expect(await stored(page)).not.toMatch(/Old Town|token/);
 });
 
+test('signing out offline leaves no token, and ends the session once the network is back', async ({
+  server,
+  open,
+}) => {
+  const { staff } = await newCafe(server);
+  const page = await open(staff, { path: 'settings' });
+  const status = async () => (await staff.send('GET', '/me')).status;
+  await expect(button(page, 'Sign out')).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect.poll(() => stored(page)).toContain('unsent-sign-out');
+  expect(await stored(page)).not.toContain(staff.token);
+  expect(await status()).toBe(200);
+
+  await page.context().setOffline(false);
+  await expect.poll(status).toBe(401);
+  await expect.poll(() => stored(page)).not.toContain('unsent-sign-out');
+});
+
 test('deactivation closes the location at once and wipes it from the phone', async ({
   server,
   open,
@@ -133,6 +239,7 @@ test('deactivation closes the location at once and wipes it from the phone', asy
   await expect.poll(() => stored(page)).toContain('Tom Baker');
 
   await owner.patch(`/memberships/${manager.membership.id}`, { active: false });
+  await button(page, 'OK').click();
   await expect(button(page, 'Enter an invite code')).toBeVisible();
   await expect.poll(() => stored(page)).not.toMatch(/Tom Baker|Old Town/);
 });

@@ -43,6 +43,8 @@ export type PageRoutes = {
         asks?: 'start' | 'end';
         /** A clock attempt's failure, offered as the reason. */
         why?: string;
+        /** The instant of that attempt, offered as the time. */
+        at?: string;
       }
     | undefined;
   ReviewShifts: undefined;

@@ -9,10 +9,22 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meQuery } from '@/contexts/AccountContext';
 import { askToConfirm } from '@/contexts/feedback';
-import { changeUser, signOut } from '@/services/account';
-import { showLanguage } from '@/services/i18n';
+import { changeUser } from '@/services/account';
+import { i18n, showLanguage } from '@/services/i18n';
+import { signOut } from '@/services/signOut';
 import { useUnsentWarning } from './useUnsentWarning';
 import { useWrite } from './useWrite';
+
+function explainDeactivation(left: Me['memberships']): void {
+  void askToConfirm({
+    title: i18n.t('account.deactivatedTitle', {
+      location: left.map(({ location }) => location.name).join(', '),
+    }),
+    message: i18n.t('account.deactivatedMessage'),
+    confirmLabel: i18n.t('common.ok'),
+    cancelLabel: null,
+  });
+}
 
 /** Mounted once: loads the person, and follows their language and their access. */
 export function useAccountQuery(): UseQueryResult<Me> {
@@ -34,7 +46,11 @@ export function useAccountQuery(): UseQueryResult<Me> {
           ({ id, role }) => id === old.id && role === old.role,
         ),
     );
+    const left = before.current?.filter(
+      (old) => !memberships?.some(({ id }) => id === old.id),
+    );
     before.current = memberships;
+    if (left?.length) explainDeactivation(left);
     if (lostAccess)
       void client.resetQueries({
         predicate: ({ queryKey }) => queryKey[0] !== meQuery.queryKey[0],

@@ -1,10 +1,12 @@
+import { judgeFix, type Fix } from '@shift-staff/core/attendance/geofence';
 import type { Shift } from '@shift-staff/core/attendance/schemas';
-import { SECOND_MS } from '@shift-staff/core/shared/time';
+import { HOUR_MS, SECOND_MS, toMs } from '@shift-staff/core/shared/time';
+import type { Location } from '@shift-staff/core/team/schemas';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { meQuery } from '@/contexts/AccountContext';
+import { meQuery, useMe } from '@/contexts/AccountContext';
 import { askToConfirm } from '@/contexts/feedback';
-import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
 import { hasCode } from '@/services/apiError';
 import { sendClockEvent } from '@/services/clocking';
 import { buzz } from '@/services/haptics';
@@ -12,26 +14,36 @@ import { i18n } from '@/services/i18n';
 import { newId } from '@/services/ids';
 import { takeFix } from '@/services/position';
 import { refreshQueries } from '@/services/queryCache';
-import { useOwnWaiting } from './useHours';
+import { serverNow } from '@/services/serverClock';
+import { useOnTheMinute } from './useNow';
 import { useOpenShift, type OpenShift } from './useOpenShift';
+import { useOwnWaiting } from './useWaitingHours';
 
 /** `settling` follows a success, so that the second half of a double tap cannot undo it. */
 export type ClockPhase =
   'idle' | 'locating' | 'sending' | 'retrying' | 'settling';
 const SETTLE_MS = SECOND_MS;
 
+/** An app that was left open must not greet the next shift with the last one's result. */
+const RESULT_SHOWN_MS = 2 * HOUR_MS;
+
 export interface Clocking {
   open: OpenShift | null;
   phase: ClockPhase;
   /** Why the last tap failed, for as long as that is still the news. */
-  failure: unknown;
+  failure: Failure | null;
   /** The shift that the last tap closed. */
   finished: Shift | null;
-  clock: () => Promise<void>;
+  /** Clocks out, or in at the selected location unless another is given. */
+  clock: (site?: Location) => Promise<void>;
 }
 
-interface Failure {
+export interface Failure {
   error: unknown;
+  /** The server's time of the tap. */
+  at: number;
+  /** Another of the person's locations, where this fix would have clocked them in. */
+  standingAt: Location | undefined;
   /** The shift that was open at the tap. */
   shiftId: string | undefined;
   /** The person's latest waiting request at the tap. A newer one has answered the failure. */
@@ -72,6 +84,8 @@ function isStillNews(
 export function useClocking(): Clocking {
   const client = useQueryClient();
   const { location, membership } = useWorkplace();
+  const { memberships } = useMe();
+  const switchTo = useSwitchLocation();
   const open = useOpenShift();
   const requestId = useOwnWaiting().requests[0]?.id;
   const [phase, setPhase] = useState<ClockPhase>('idle');
@@ -85,15 +99,19 @@ export function useClocking(): Clocking {
     return () => clearTimeout(timer);
   }, [phase]);
 
-  async function record(): Promise<Shift> {
-    setPhase('locating');
-    const fix = await takeFix(explainLocation);
+  function siteAround(fix: Fix): Location | undefined {
+    return memberships
+      .map((each) => each.location)
+      .find((site) => judgeFix(fix, site).code === 'on_site');
+  }
+
+  async function record(fix: Fix, site: Location): Promise<Shift> {
     setPhase('sending');
     const { shift } = await sendClockEvent(
       {
         id: newId(),
         type: open ? 'out' : 'in',
-        location_id: (open?.location ?? location).id,
+        location_id: (open?.location ?? site).id,
         ...fix,
       },
       membership.user_id,
@@ -102,21 +120,30 @@ export function useClocking(): Clocking {
     return shift;
   }
 
-  async function clock(): Promise<void> {
+  async function clock(site = location): Promise<void> {
     if (underWay.current) return;
     underWay.current = true;
     setFailure(null);
     setFinished(null);
+    setPhase('locating');
+    const at = serverNow();
+    let fix: Fix | undefined;
     try {
-      const shift = await record();
+      fix = await takeFix(explainLocation);
+      const shift = await record(fix, site);
       await showShift(client, shift);
+      if (site.id !== location.id) switchTo(site.id);
       if (shift.state === 'closed') setFinished(shift);
       setPhase('settling');
       buzz('success');
     } catch (error) {
       setPhase('idle');
       if (hasCode(error, 'cancelled')) return;
-      setFailure({ error, shiftId: open?.shift.id, requestId });
+      const standingAt =
+        fix && !open && hasCode(error, 'outside_site')
+          ? siteAround(fix)
+          : undefined;
+      setFailure({ error, at, standingAt, shiftId: open?.shift.id, requestId });
       buzz('error');
     } finally {
       underWay.current = false;
@@ -130,5 +157,16 @@ export function useClocking(): Clocking {
     (!isStillNews(failure, open, location.id) ||
       (requestId !== undefined && requestId !== failure.requestId));
   if (isOld) setFailure(null);
-  return { open, phase, failure: failure?.error, finished, clock };
+
+  const resultAt = failure?.at ?? finished?.ended_at;
+  const hasExpired = useOnTheMinute(
+    (now) => resultAt != null && now - toMs(resultAt) > RESULT_SHOWN_MS,
+  );
+  return {
+    open,
+    phase,
+    failure: hasExpired ? null : failure,
+    finished: hasExpired ? null : finished,
+    clock,
+  };
 }

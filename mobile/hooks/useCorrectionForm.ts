@@ -33,6 +33,8 @@ export interface CorrectionSubject {
   /** The waiting request that this one replaces. */
   request?: Correction;
   asks?: 'start' | 'end';
+  /** When the person tried to clock, which may be a while before they could send this. */
+  triedAt?: number;
   reason: string;
   /** When the person's next shift began, which is the latest that this one can have ended. */
   nextStart?: string;
@@ -65,24 +67,23 @@ function recordedSpan({ shift, request }: CorrectionSubject): Span | undefined {
 /** An end is suggested only while it is plausible, since nobody checks a prefilled time. */
 function suggestedEnd(
   { started_at }: Span,
-  { nextStart }: CorrectionSubject,
+  { nextStart, triedAt = serverNow() }: CorrectionSubject,
   zone: string,
 ): string {
-  const end =
-    nextStart && nextStart > started_at ? toMs(nextStart) : serverNow();
+  const end = nextStart && nextStart > started_at ? toMs(nextStart) : triedAt;
   return minutesBetween(started_at, end) > 0 && !isLongShift(started_at, end)
     ? localTimeOf(end, zone)
     : '';
 }
 
 function firstDraft(subject: CorrectionSubject, zone: string): CorrectionDraft {
-  const { asks, reason } = subject;
+  const { asks, reason, triedAt = serverNow() } = subject;
   const recorded = recordedSpan(subject);
   if (!recorded) {
     const stillWorking = asks === 'start';
-    const start = stillWorking ? localTimeOf(serverNow(), zone) : '';
+    const start = stillWorking ? localTimeOf(triedAt, zone) : '';
     return {
-      date: localDateOf(serverNow(), zone),
+      date: localDateOf(triedAt, zone),
       start,
       end: '',
       stillWorking,

@@ -14,7 +14,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMe } from '@/contexts/AccountContext';
-import { useWorkplace } from '@/contexts/WorkplaceContext';
 import type { Formats } from '@/services/format';
 import {
   fetchCorrection,
@@ -33,10 +32,10 @@ export const HOURS_EVENTS = [
 ] as const;
 
 // Of other locations, the socket tells only through notices and the owner's overview.
-const meta = {
+export const HOURS_TRAITS = {
   live: [...HOURS_EVENTS, 'notice.added', 'overview.updated'],
 } as const;
-const browsed = { meta: { ...meta, persist: false } };
+const browsed = { meta: { ...HOURS_TRAITS, persist: false } };
 
 export function useTotals(scope: HoursScope): UseQueryResult<PersonTotal[]> {
   return useQuery({
@@ -86,70 +85,6 @@ export function useCorrection(
     queryFn: id ? () => fetchCorrection(id) : skipToken,
     ...browsed,
   });
-}
-
-export interface Waiting {
-  requests: Correction[];
-  /** Flagged shifts that no request is about. */
-  flagged: Shift[];
-}
-
-function useWaiting(scope: HoursScope): UseQueryResult<Waiting> {
-  return useQuery({
-    queryKey: ['hours-waiting', scope],
-    async queryFn() {
-      const [requests, shifts] = await Promise.all([
-        fetchCorrections({ ...scope, state: 'pending' }),
-        fetchShifts({ ...scope, needs_review: true }),
-      ]);
-      const askedAbout = new Set(requests.map((request) => request.shift_id));
-      return {
-        requests,
-        flagged: shifts.filter(({ id }) => !askedAbout.has(id)),
-      };
-    },
-    // Several parts of Home read this, and one fetch serves them all.
-    refetchOnMount: (query) => query.getObserversCount() <= 1,
-    meta,
-  });
-}
-
-/** What waits about the person's own hours, anywhere in this business. */
-export function useOwnWaiting(): Waiting {
-  const { location, membership } = useWorkplace();
-  const { data } = useWaiting({
-    location: location.id,
-    all_locations: true,
-    user: membership.user_id,
-  });
-  return data ?? { requests: [], flagged: [] };
-}
-
-export type ReviewItem =
-  | { id: string; request: Correction; shift?: undefined }
-  | { id: string; shift: Shift; request?: undefined };
-
-/** What this manager may settle here: requests, then flagged shifts, each oldest first. */
-export function useReviewList(): {
-  query: UseQueryResult<Waiting>;
-  items: ReviewItem[];
-} {
-  const { location, membership } = useWorkplace();
-  const query = useWaiting({ location: location.id });
-  const theirs = <Item extends { user_id: string }>(
-    items: Item[] = [],
-  ): Item[] =>
-    items.filter(({ user_id }) => mayDecide(membership, user_id)).reverse();
-  return {
-    query,
-    items: [
-      ...theirs(query.data?.requests).map((request) => ({
-        id: request.id,
-        request,
-      })),
-      ...theirs(query.data?.flagged).map((shift) => ({ id: shift.id, shift })),
-    ],
-  };
 }
 
 export interface HoursPlace {

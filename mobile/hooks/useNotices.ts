@@ -33,9 +33,33 @@ export function useNotices(): PagedQuery<Notice> {
   });
 }
 
-export function useUnreadCount(): number {
-  const queryFn = async (): Promise<number> => (await fetchNotices()).unread;
-  return useQuery({ queryKey: ['unread-notices'], queryFn, meta }).data ?? 0;
+/** Food may be spoiling, so its banner stays until it is answered. */
+export const isUrgent = ({ kind }: Notice): boolean =>
+  kind === 'reading_out_of_range';
+
+export interface Unread {
+  count: number;
+  /** Of the latest page, newest first. */
+  urgent: Notice[];
+}
+
+async function fetchUnread(): Promise<Unread> {
+  const { items, unread } = await fetchNotices();
+  return {
+    count: unread,
+    urgent: items.filter(
+      (notice) => notice.read_at === null && isUrgent(notice),
+    ),
+  };
+}
+
+export function useUnread(): Unread {
+  const { data } = useQuery({
+    queryKey: ['notices-unread'],
+    queryFn: fetchUnread,
+    meta,
+  });
+  return data ?? { count: 0, urgent: [] };
 }
 
 export function useMarkRead(): (ids: string[]) => void {

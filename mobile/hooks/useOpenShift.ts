@@ -4,8 +4,8 @@ import { isPastAutoClose } from '@shift-staff/core/attendance/shift-time';
 import type { Location } from '@shift-staff/core/team/schemas';
 import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
-import { useOwnWaiting } from './useHours';
 import { useOnTheMinute } from './useNow';
+import { useOwnWaiting } from './useWaitingHours';
 
 export interface OpenShift {
   shift: Shift;

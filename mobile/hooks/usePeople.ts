@@ -1,4 +1,6 @@
+import type { Role } from '@shift-staff/core/team/roles';
 import type {
+  CreatedInvite,
   Invite,
   Member,
   MembershipChange,
@@ -9,7 +11,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
-import { changeMember, fetchInvites, revokeInvite } from '@/services/people';
+import { newId } from '@/services/ids';
+import {
+  changeMember,
+  createInvite,
+  fetchInvites,
+  revokeInvite,
+} from '@/services/team';
 import { useWrite } from './useWrite';
 
 export function useOpenInvites(): UseQueryResult<Invite[]> {
@@ -31,6 +39,20 @@ export function useChangeMember(
   return useWrite({
     send: (change: MembershipChange) => changeMember(id, change),
     causes: ['team.updated', 'access.updated', 'shift.closed'],
+    inlineError: true,
+  });
+}
+
+export function useCreateInvite(): UseMutationResult<
+  CreatedInvite,
+  Error,
+  Role
+> {
+  const { location } = useWorkplace();
+  return useWrite({
+    send: (role: Role) =>
+      createInvite({ id: newId(), location_id: location.id, role }),
+    causes: ['team.updated'],
     inlineError: true,
   });
 }

@@ -1,4 +1,7 @@
-import { distanceBetween } from '@shift-staff/core/attendance/geofence';
+import {
+  distanceBetween,
+  type Fix,
+} from '@shift-staff/core/attendance/geofence';
 import { parseDecimal } from '@shift-staff/core/shared/decimal';
 import {
   parsePair,
@@ -28,8 +31,6 @@ interface SiteDraft extends Record<Axis, string> {
   radius: string;
   timezone: string | null;
 }
-
-type Fix = Awaited<ReturnType<typeof takeFix>>;
 
 export interface SiteForm {
   draft: SiteDraft;
@@ -65,12 +66,15 @@ function typed({ lat, lng }: Point): Record<Axis, string> {
   };
 }
 
-function draftOf(saved?: Location): SiteDraft {
+function draftOf(
+  saved: Location | undefined,
+  usualZone: string | null,
+): SiteDraft {
   return {
     name: saved?.name ?? '',
     ...(saved ? typed(saved) : { lat: '', lng: '' }),
     radius: String(saved?.radius_m ?? USUAL_RADIUS_M),
-    timezone: saved?.timezone ?? phoneZone(),
+    timezone: saved?.timezone ?? usualZone,
   };
 }
 
@@ -83,13 +87,17 @@ function readRadius(text: string): number | null {
     : null;
 }
 
-export function useSiteForm(saved?: Location): SiteForm {
+/** Edits a `saved` site, or fills in a new one that starts in `usualZone`. */
+export function useSiteForm(
+  saved?: Location,
+  usualZone = phoneZone(),
+): SiteForm {
   const { t } = useTranslation();
   const format = useFormat();
   // Only edits are state, so a colleague's change to another field is neither hidden nor undone.
   const [edits, setEdits] = useState<Partial<SiteDraft>>({});
   const [tried, setTried] = useState(false);
-  const initial = draftOf(saved);
+  const initial = draftOf(saved, usualZone);
   const draft = { ...initial, ...edits };
   const change = (fields: Partial<SiteDraft>): void =>
     setEdits((before) => ({ ...before, ...fields }));

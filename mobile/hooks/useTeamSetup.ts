@@ -1,10 +1,7 @@
-import type { CreatedInvite, SiteFields } from '@shift-staff/core/team/schemas';
-import type { Role } from '@shift-staff/core/team/roles';
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { SiteFields } from '@shift-staff/core/team/schemas';
 import { useState } from 'react';
-import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
+import { useSwitchLocation } from '@/contexts/WorkplaceContext';
 import { newId } from '@/services/ids';
-import { createInvite } from '@/services/team';
 import { useAppNavigation } from './useAppNavigation';
 import { useLeaveGuard } from './useLeaveGuard';
 import type { SiteForm } from './useSiteForm';
@@ -66,18 +63,4 @@ export function useSiteSave<Reply>({
   }
 
   return { save, busy: checking || write.isPending, error: write.error };
-}
-
-export function useCreateInvite(): UseMutationResult<
-  CreatedInvite,
-  Error,
-  Role
-> {
-  const { location } = useWorkplace();
-  return useWrite({
-    send: (role: Role) =>
-      createInvite({ id: newId(), location_id: location.id, role }),
-    causes: ['team.updated'],
-    inlineError: true,
-  });
 }

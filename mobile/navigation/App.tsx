@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackHost } from '@/components/kit';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { PersonalCache } from '@/contexts/PersonalCache';
+import { useMissedSignOuts } from '@/hooks/useMissedSignOuts';
 import { useObservable } from '@/hooks/useObservable';
 import { SignInScreen } from '@/screens/sign-in';
 import { createQueryClient } from '@/services/queryCache';
@@ -41,6 +42,7 @@ export function App(): ReactElement {
   const dark = useIsDark();
   const theme = useMemo(() => paperTheme(colors, dark), [colors, dark]);
   const [restored, setRestored] = useState(false);
+  useMissedSignOuts();
 
   useEffect(() => {
     void restoreDeviceState().then(() => setRestored(true));

@@ -14,7 +14,7 @@ import {
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useLiveQueries } from '@/hooks/useLive';
 import { YourNameScreen } from '@/screens/your-name';
-import { signOut } from '@/services/account';
+import { signOut } from '@/services/signOut';
 import { useIsDark, usePalette } from '@/theme';
 import { navigationTheme } from '@/theme/libraries';
 import { linking, RootStack } from './RootStack';

@@ -2,19 +2,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AskBar } from '@/components/ask/AskBar';
 import { ClockCard } from '@/components/clock/ClockCard';
-import { ForgottenClockOut } from '@/components/hours/ForgottenClockOut';
+import { ReviewCard } from '@/components/hours/ReviewCard';
+import { UnsettledHours } from '@/components/hours/UnsettledHours';
 import { HeaderFrame, Row, Screen, Stack, Text } from '@/components/kit';
 import { NoticeBell } from '@/components/notices/NoticeBell';
 import { UnsentWork } from '@/components/outbox/UnsentWork';
 import { LocationSwitcher } from '@/components/shell/LocationSwitcher';
 import { HomeTasks } from '@/components/tasks/HomeTasks';
+import { FirstInviteCard } from '@/components/team/FirstInviteCard';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useRefreshAll } from '@/hooks/useLive';
 import { RADIUS, SPACE, themed } from '@/theme';
 
 export function HomeScreen(): ReactElement {
   const styles = useStyles();
-  const { membership, location } = useWorkplace();
+  const { membership, location, isManager, isOwner } = useWorkplace();
   const header = (
     <HeaderFrame>
       <Row style={styles.header}>
@@ -33,7 +35,9 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen header={header} onRefresh={useRefreshAll()}>
       <ClockCard key={location.id} />
-      <ForgottenClockOut />
+      <UnsettledHours />
+      {isManager && <ReviewCard />}
+      {isOwner && <FirstInviteCard />}
       <UnsentWork />
       <HomeTasks />
       <AskBar />

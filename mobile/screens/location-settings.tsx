@@ -8,7 +8,7 @@ import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useSiteForm } from '@/hooks/useSiteForm';
 import { useSiteSave } from '@/hooks/useTeamSetup';
 import type { ScreenProps } from '@/routes';
-import { changeLocation } from '@/services/team';
+import { changeLocation } from '@/services/business';
 
 export function LocationSettingsScreen({
   navigation,

@@ -5,7 +5,7 @@ import { Field, GroupLabel, PageHeader, Screen } from '@/components/kit';
 import { SiteFoot, SiteInputs } from '@/components/site/SiteInputs';
 import { useSiteForm } from '@/hooks/useSiteForm';
 import { useEnterLocation, useSiteSave } from '@/hooks/useTeamSetup';
-import { createBusiness } from '@/services/team';
+import { createBusiness } from '@/services/business';
 
 export function NewBusinessScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import { SiteFoot, SiteInputs } from '@/components/site/SiteInputs';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useSiteForm } from '@/hooks/useSiteForm';
 import { useEnterLocation, useSiteSave } from '@/hooks/useTeamSetup';
-import { createLocation } from '@/services/team';
+import { createLocation } from '@/services/business';
 
 export function NewLocationScreen(): ReactElement {
   const { t } = useTranslation();
   const enter = useEnterLocation();
-  const { business_id, modules } = useWorkplace().location;
-  const form = useSiteForm();
+  const { business_id, modules, timezone } = useWorkplace().location;
+  const form = useSiteForm(undefined, timezone);
   const saving = useSiteSave({
     form,
     send: (site, id) => createLocation({ ...site, id, business_id, modules }),

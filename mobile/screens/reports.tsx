@@ -2,7 +2,6 @@ import {
   REPORT_TYPES,
   type ReportType,
 } from '@shift-staff/core/reports/choices';
-import { isAtLeast } from '@shift-staff/core/team/roles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -23,10 +22,12 @@ import {
   PeriodFields,
   usualDates,
 } from '@/components/reports/PeriodFields';
+import { UnsettledNote } from '@/components/reports/UnsettledNote';
 import { LanguageChips } from '@/components/settings/LanguageChips';
 import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useManagedLocations } from '@/hooks/useManagedLocations';
 import { useReportExport } from '@/hooks/useReportExport';
 import { PDF_OPENS_PRINT_WINDOW } from '@/services/reportFiles';
 import { SPACE } from '@/theme';
@@ -35,8 +36,9 @@ const FORMATS = { html: 'PDF', csv: 'CSV' } as const;
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user, memberships } = useMe();
+  const { user } = useMe();
   const { location } = useWorkplace();
+  const managed = useManagedLocations();
   const today = useFormat().today();
   const exporting = useReportExport();
   const [type, setType] = useState<ReportType>('attendance');
@@ -45,14 +47,6 @@ export function ReportsScreen(): ReactElement {
   const [format, setFormat] = useState<keyof typeof FORMATS>('html');
   const [lang, setLang] = useState(user.ui_lang);
   const [tried, setTried] = useState(false);
-
-  const managed = memberships
-    .filter(
-      (each) =>
-        each.location.business_id === location.business_id &&
-        isAtLeast(each.role, 'manager'),
-    )
-    .map((each) => each.location);
 
   function run(): void {
     setTried(true);
@@ -93,6 +87,12 @@ export function ReportsScreen(): ReactElement {
         />
         <Text variant="secondary">{t(`reports.contents.${type}`)}</Text>
       </Stack>
+      {type === 'attendance' && (
+        <UnsettledNote
+          dates={dates}
+          locations={managed.filter(({ id }) => chosen.includes(id))}
+        />
+      )}
       <PeriodFields value={dates} onChange={setDates} showErrors={tried} />
       {managed.length > 1 && (
         <FieldFrame label={t('reports.locations')}>

@@ -11,8 +11,8 @@ import {
   Stack,
   SwitchRow,
 } from '@/components/kit';
+import { BusinessCard } from '@/components/settings/BusinessCard';
 import { LanguageChips } from '@/components/settings/LanguageChips';
-import { Plan } from '@/components/settings/Plan';
 import { useMe } from '@/contexts/AccountContext';
 import { askForText } from '@/contexts/feedback';
 import { useOptionalWorkplace } from '@/contexts/WorkplaceContext';
@@ -74,7 +74,7 @@ export function SettingsScreen(): ReactElement {
         </Card>
       </Stack>
       {workplace?.isOwner && (
-        <Plan businessId={workplace.location.business_id} />
+        <BusinessCard businessId={workplace.location.business_id} />
       )}
       <MenuGroup label={t('account.account')}>
         <MenuRow

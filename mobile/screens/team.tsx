@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamHours } from '@/components/hours/TeamHours';
 import { Chips, ListHeader, Screen } from '@/components/kit';
-import { TeamPeople } from '@/components/people/TeamPeople';
 import { LocationSwitcher } from '@/components/shell/LocationSwitcher';
 import { InviteButton } from '@/components/team/InviteButton';
 import { NowWorking } from '@/components/team/NowWorking';
+import { TeamPeople } from '@/components/team/TeamPeople';
 
 const PANES = { working: NowWorking, hours: TeamHours, people: TeamPeople };
 type PaneName = keyof typeof PANES;

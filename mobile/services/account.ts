@@ -29,12 +29,6 @@ export async function signIn(proof: SignIn): Promise<void> {
   await beginSession({ token, user_id: user.id });
 }
 
-/** The phone forgets the session at once, whether or not the server can be told. */
-export async function signOut(): Promise<void> {
-  api.delete('/auth/session').catch(() => undefined);
-  await endSession();
-}
-
 export async function fetchMe(): Promise<Me> {
   const me = await api.get<Me>('/me');
   learnServerTime(me.now);

@@ -1,6 +1,11 @@
 import type {
   BusinessChange,
   BusinessOverview,
+  CreatedBusiness,
+  Location,
+  LocationChange,
+  NewBusiness,
+  NewLocation,
 } from '@shift-staff/core/team/schemas';
 import { api } from './api';
 
@@ -13,4 +18,19 @@ export async function changeBusiness(
   change: BusinessChange,
 ): Promise<void> {
   await api.patch(`/businesses/${id}`, change);
+}
+
+export function createBusiness(body: NewBusiness): Promise<CreatedBusiness> {
+  return api.post('/businesses', body);
+}
+
+export function createLocation(body: NewLocation): Promise<Location> {
+  return api.post('/locations', body);
+}
+
+export function changeLocation(
+  id: string,
+  change: LocationChange,
+): Promise<Location> {
+  return api.patch(`/locations/${id}`, change);
 }

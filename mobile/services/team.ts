@@ -1,30 +1,12 @@
 import type {
-  CreatedBusiness,
   CreatedInvite,
-  Location,
-  LocationChange,
+  Invite,
   Member,
-  NewBusiness,
+  MembershipChange,
   NewInvite,
-  NewLocation,
   Redeemed,
 } from '@shift-staff/core/team/schemas';
 import { api, getAll } from './api';
-
-export function createBusiness(body: NewBusiness): Promise<CreatedBusiness> {
-  return api.post('/businesses', body);
-}
-
-export function createLocation(body: NewLocation): Promise<Location> {
-  return api.post('/locations', body);
-}
-
-export function changeLocation(
-  id: string,
-  change: LocationChange,
-): Promise<Location> {
-  return api.patch(`/locations/${id}`, change);
-}
 
 export function fetchMembers(location: string): Promise<Member[]> {
   return getAll('/memberships', { location });
@@ -36,4 +18,19 @@ export function createInvite(body: NewInvite): Promise<CreatedInvite> {
 
 export function redeemInvite(code: string): Promise<Redeemed> {
   return api.post('/invites/redeem', { code });
+}
+
+export function changeMember(
+  id: string,
+  change: MembershipChange,
+): Promise<Member> {
+  return api.patch(`/memberships/${id}`, change);
+}
+
+export function fetchInvites(location: string): Promise<Invite[]> {
+  return getAll('/invites', { location });
+}
+
+export function revokeInvite(id: string): Promise<unknown> {
+  return api.delete(`/invites/${id}`);
 }

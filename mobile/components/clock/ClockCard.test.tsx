@@ -4,6 +4,7 @@ import * as LocationModule from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { OLD_TOWN, openApp, pass, tom } from '@/testing/app';
 import { noNetwork, refusal, silence, type Call } from '@/testing/fakeServer';
+import { ClockFace } from './ClockFace';
 
 const Location = jest.mocked(LocationModule);
 const MINUTE = 60_000;
@@ -88,6 +89,37 @@ test('a tap takes one precise fix and sends one request, and the timer follows t
 
   await pass(60 * MINUTE);
   expect(screen.getByText('1 h')).toBeVisible();
+});
+
+test('a passing minute redraws the timer and nothing else on Home', async () => {
+  await openHome();
+  await tap('Clock in');
+  await pass(5_000);
+  // Whatever a component draws gets new props each time that it is drawn.
+  const everything = () => screen.UNSAFE_root.findAll(() => true);
+  const before = new Set(everything().map(({ props }) => props));
+  await pass(MINUTE);
+
+  const face = screen.UNSAFE_getByType(ClockFace).findAll(() => true);
+  const redrawn = everything().filter(({ props }) => !before.has(props));
+  expect(screen.getByText('1 min')).toBeVisible();
+  expect(redrawn).not.toHaveLength(0);
+  expect(
+    redrawn.filter((part) => !face.includes(part)).map(({ type }) => type),
+  ).toEqual([]);
+});
+
+test('a request offers the time of the refused tap, and the refusal is gone by the next shift', async () => {
+  await openHome(() => Promise.reject(noNetwork()));
+  await tap('Clock in');
+  await pass(25 * MINUTE);
+  await tap('Working but can’t clock in? Tell your manager');
+  expect(screen.getByText('09:20')).toBeVisible();
+
+  await tap('Back');
+  expect(screen.getByText('No connection')).toBeVisible();
+  await pass(120 * MINUTE);
+  expect(screen.queryByText('No connection')).toBeNull();
 });
 
 test('the reason comes before the system’s question, and a denial offers the settings', async () => {

@@ -1,11 +1,12 @@
 import { isLongShift } from '@shift-staff/core/attendance/shift-time';
+import { toIso } from '@shift-staff/core/shared/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Stack } from '@/components/kit';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useClocking, type Clocking } from '@/hooks/useClocking';
+import { useClocking, type Clocking, type Failure } from '@/hooks/useClocking';
 import { useFormat } from '@/hooks/useFormat';
 import { useTasksStillDue } from '@/hooks/useTasksStillDue';
 import { hasCode } from '@/services/apiError';
@@ -18,13 +19,33 @@ import { describeFailure, settingsActionFor } from './failures';
 import { SiteBar } from './SiteBar';
 
 function Refusal({
-  error,
+  failure: { error, at, standingAt },
   open,
-}: { error: unknown } & Pick<Clocking, 'open'>): ReactElement {
+  clock,
+}: { failure: Failure } & Pick<Clocking, 'open' | 'clock'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const words = describeFailure(error, useFormat());
   const openSettings = settingsActionFor(error);
+  if (standingAt) {
+    const location = standingAt.name;
+    return (
+      <>
+        <SiteBar
+          ok={false}
+          title={words.title}
+          detail={t('clock.standingAt', { location })}
+        />
+        <Button
+          variant="link"
+          icon="log-in"
+          style={styles.wayThrough}
+          label={t('clock.inAt', { location })}
+          onPress={() => void clock(standingAt)}
+        />
+      </>
+    );
+  }
   return (
     <>
       <SiteBar ok={false} {...words} />
@@ -45,6 +66,7 @@ function Refusal({
             navigation.navigate('CorrectShift', {
               shift: open?.shift.id,
               asks: open ? 'end' : 'start',
+              at: toIso(at),
               why: t(
                 open ? 'clock.couldNotClockOut' : 'clock.couldNotClockIn',
                 { problem: words.title },
@@ -115,7 +137,7 @@ export function ClockCard(): ReactElement {
         />
       </Stack>
       {failure ? (
-        <Refusal error={failure} open={open} />
+        <Refusal {...{ failure, open, clock }} />
       ) : (
         <Confirmation open={open} finished={finished} />
       )}

@@ -7,8 +7,7 @@ import { showToast } from '@/contexts/feedback';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useFoodSafetyIsOn } from '@/hooks/useFoodSafety';
 import { useWrite } from '@/hooks/useWrite';
-import { changeBusiness } from '@/services/business';
-import { changeLocation } from '@/services/team';
+import { changeBusiness, changeLocation } from '@/services/business';
 
 type Reach = 'here' | 'everywhere';
 

@@ -1,10 +1,10 @@
 import type { Correction } from '@shift-staff/core/attendance/correction-schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack, Text } from '@/components/kit';
 import { SPACE } from '@/theme';
 import { CorrectionSummary, StatePill } from './CorrectionSummary';
 import { RequestActions } from './RequestActions';
+import { kindText } from './wording';
 
 /** A correction in a shift's history, or on its own page. */
 export function CorrectionCard({
@@ -12,7 +12,6 @@ export function CorrectionCard({
 }: {
   correction: Correction;
 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card
       testID="correction"
@@ -20,7 +19,7 @@ export function CorrectionCard({
     >
       <Stack>
         <Row spread wrap gap={SPACE.xs}>
-          <Text variant="strong">{t(`hours.kinds.${correction.kind}`)}</Text>
+          <Text variant="strong">{kindText(correction)}</Text>
           <StatePill correction={correction} />
         </Row>
         <CorrectionSummary correction={correction} />

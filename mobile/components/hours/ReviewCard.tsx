@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/kit';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useReviewList } from '@/hooks/useHours';
+import { useReviewList } from '@/hooks/useWaitingHours';
 import { joined } from './wording';
 
 export function ReviewCard(): ReactElement | null {

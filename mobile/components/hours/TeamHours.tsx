@@ -1,6 +1,5 @@
 import { periodOf } from '@shift-staff/core/attendance/periods';
 import type { PersonTotal } from '@shift-staff/core/attendance/schemas';
-import { isAtLeast } from '@shift-staff/core/team/roles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,13 +13,14 @@ import {
   SwitchRow,
   Text,
 } from '@/components/kit';
-import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useTotals } from '@/hooks/useHours';
+import { useManagedLocations } from '@/hooks/useManagedLocations';
 import { SPACE } from '@/theme';
 import { PeriodPicker } from './PeriodPicker';
+import { ReviewCard } from './ReviewCard';
 import { TotalsTiles } from './TotalsTiles';
 import { joined } from './wording';
 
@@ -70,12 +70,7 @@ export function TeamHours(): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
   const { location, isOwner } = useWorkplace();
-  const runsSeveral = useMe().memberships.some(
-    (other) =>
-      other.location_id !== location.id &&
-      other.location.business_id === location.business_id &&
-      isAtLeast(other.role, 'manager'),
-  );
+  const runsSeveral = useManagedLocations().length > 1;
   const [period, setPeriod] = useState(() => periodOf('week', format.today()));
   const [wantsAll, setWantsAll] = useState(isOwner);
   const all_locations = runsSeveral && wantsAll;
@@ -108,6 +103,7 @@ export function TeamHours(): ReactElement {
         <>
           <PeriodPicker period={period} onChange={setPeriod} />
           <TotalsTiles totals={query.data} third="people" />
+          <ReviewCard />
           {runsSeveral && (
             <MenuGroup>
               <SwitchRow

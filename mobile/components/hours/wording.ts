@@ -1,4 +1,5 @@
-import type { Span } from '@shift-staff/core/attendance/corrections';
+import type { Correction } from '@shift-staff/core/attendance/correction-schemas';
+import { lacksEnd, type Span } from '@shift-staff/core/attendance/corrections';
 import type { Period } from '@shift-staff/core/attendance/periods';
 import { minutesBetween } from '@shift-staff/core/attendance/shift-time';
 import type { Formats } from '@/services/format';
@@ -32,6 +33,12 @@ export function dayText(
   format: Formats,
 ): string {
   return format.longDate(format.dateOf(started_at));
+}
+
+export function kindText(correction: Correction): string {
+  return i18n.t(
+    `hours.kinds.${lacksEnd(correction) ? 'start' : correction.kind}`,
+  );
 }
 
 /** 8–14 Feb, or 29 Mar – 4 Apr. */

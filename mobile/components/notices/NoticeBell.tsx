@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/kit';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useUnreadCount } from '@/hooks/useNotices';
+import { useUnread } from '@/hooks/useNotices';
 import { RADIUS, themed } from '@/theme';
 
 export function NoticeBell(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const unread = useUnreadCount();
+  const unread = useUnread().count;
   return (
     <View>
       <IconButton

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { NOW, openApp, pass, tom } from '@/testing/app';
 import { FakeSocket } from '@/testing/fakeServer';
@@ -48,6 +48,22 @@ test('a notice becomes a banner and a local notification, and the token is store
   expect(
     calls.find(({ route }) => route === 'PATCH /me')?.body.push_token,
   ).toMatch(/^local:/);
+});
+
+test('an alert that came while the app was closed is a banner on opening, until it is dismissed', async () => {
+  const read = { ...notice, id: 'earlier', read_at: NOW };
+  const calls = await openApp({
+    'GET /notices': () => ({ items: [notice, read], next: null, unread: 1 }),
+  });
+  await pass(60_000);
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText('Dismiss the notice'));
+  await pass();
+  expect(screen.queryByText(TITLE)).toBeNull();
+  expect(
+    calls.find(({ route }) => route === 'POST /notices/read')?.body,
+  ).toEqual({ ids: ['warm'] });
 });
 
 test('with notifications off it only waits behind the bell', async () => {

@@ -5,34 +5,46 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, IconButton, Row, Touch } from '@/components/kit';
+import { useMe } from '@/contexts/AccountContext';
 import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
-import { useOpenNotice } from '@/hooks/useNotices';
+import {
+  isUrgent,
+  useMarkRead,
+  useOpenNotice,
+  useUnread,
+} from '@/hooks/useNotices';
 import { COLUMN, RAISED_SHADOW, SPACE } from '@/theme';
 import { NoticeText, stripeOf } from './NoticeText';
 
 const SHOWN_MS = 7 * SECOND_MS;
 
-/** Food may be spoiling, so that banner stays until it is answered. */
-const isUrgent = (notice: Notice | null): boolean =>
-  notice?.kind === 'reading_out_of_range';
-
-/** The banner that a new notice puts over any screen. */
+/** The banner over any screen: an unread urgent notice, however long ago it came, or else a new one. */
 export function NoticeDelivery(): ReactElement | null {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { user } = useMe();
   const open = useOpenNotice();
-  const [notice, setNotice] = useState<Notice | null>(null);
-  useNoticeDelivery((next) =>
-    setNotice((shown) => (isUrgent(shown) && !isUrgent(next) ? shown : next)),
-  );
+  const markRead = useMarkRead();
+  const { urgent } = useUnread();
+  const [passing, setPassing] = useState<Notice | null>(null);
+  // Without a connection they cannot be marked as read, and must still get out of the way.
+  const [dismissed, setDismissed] = useState<string[]>([]);
+  useNoticeDelivery((next) => isUrgent(next) || setPassing(next));
 
   useEffect(() => {
-    if (!notice || isUrgent(notice)) return undefined;
-    const timer = setTimeout(() => setNotice(null), SHOWN_MS);
+    if (!passing) return undefined;
+    const timer = setTimeout(() => setPassing(null), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [notice]);
+  }, [passing]);
 
-  if (!notice) return null;
+  const notice = urgent.find(({ id }) => !dismissed.includes(id)) ?? passing;
+  if (!notice || !user.notifications) return null;
+
+  const hide = (): void =>
+    notice === passing
+      ? setPassing(null)
+      : setDismissed([...dismissed, notice.id]);
+
   return (
     <View role="alert" style={[styles.place, { top: top + SPACE.sm }]}>
       <Card stripe={stripeOf(notice)} style={styles.card}>
@@ -40,7 +52,7 @@ export function NoticeDelivery(): ReactElement | null {
           <Touch
             style={styles.opener}
             onPress={() => {
-              setNotice(null);
+              hide();
               open(notice);
             }}
           >
@@ -50,7 +62,10 @@ export function NoticeDelivery(): ReactElement | null {
             icon="x"
             color="muted"
             label={t('notices.dismiss')}
-            onPress={() => setNotice(null)}
+            onPress={() => {
+              hide();
+              markRead([notice.id]);
+            }}
           />
         </Row>
       </Card>

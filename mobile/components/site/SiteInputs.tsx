@@ -84,6 +84,13 @@ export function SiteInputs({ form }: { form: SiteForm }): ReactElement {
         error={errors.name}
         maxLength={NAME_MAX_LENGTH}
       />
+      <Select
+        label={t('setup.timezone')}
+        options={zones}
+        value={draft.timezone}
+        onChange={(timezone) => change({ timezone })}
+        error={errors.timezone}
+      />
       <Card style={{ gap: SPACE.md }}>
         <Stack gap={2}>
           <Text variant="section" role="heading" aria-level={2}>
@@ -119,13 +126,6 @@ export function SiteInputs({ form }: { form: SiteForm }): ReactElement {
         </Stack>
         <RadiusField form={form} />
       </Card>
-      <Select
-        label={t('setup.timezone')}
-        options={zones}
-        value={draft.timezone}
-        onChange={(timezone) => change({ timezone })}
-        error={errors.timezone}
-      />
     </>
   );
 }

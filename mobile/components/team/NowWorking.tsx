@@ -1,3 +1,4 @@
+import { endsShift } from '@shift-staff/core/attendance/corrections';
 import type { Shift } from '@shift-staff/core/attendance/schemas';
 import {
   isLongShift,
@@ -17,12 +18,15 @@ import {
   Row,
   Stack,
   Text,
+  Touch,
 } from '@/components/kit';
-import { useWorkplace } from '@/contexts/WorkplaceContext';
+import { useSwitchLocation, useWorkplace } from '@/contexts/WorkplaceContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useNowWorking, useWorkingCounts } from '@/hooks/useNowWorking';
 import { useObservable } from '@/hooks/useObservable';
+import { useTeamWaiting } from '@/hooks/useWaitingHours';
 import { linkState } from '@/services/live';
 import { SPACE } from '@/theme';
 
@@ -38,14 +42,24 @@ function Elapsed({ since }: { since: string }): ReactElement {
   );
 }
 
-function Worker({ shift }: { shift: Shift }): ReactElement {
+function Worker({
+  shift,
+  saysFinished,
+}: {
+  shift: Shift;
+  saysFinished: boolean;
+}): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const format = useFormat();
   const isToday = format.dateOf(shift.started_at) === format.today();
   const time = format.when(shift.started_at);
   return (
-    <Card testID="worker">
-      <Row accessible>
+    <Card
+      testID="worker"
+      onPress={() => navigation.navigate('Shift', { id: shift.id })}
+    >
+      <Row>
         <Avatar name={shift.display_name} />
         <Row grow wrap spread gap={SPACE.xs}>
           <Stack gap={0} style={styles.who}>
@@ -54,7 +68,11 @@ function Worker({ shift }: { shift: Shift }): ReactElement {
               {isToday ? t('team.inAt', { time }) : time}
             </Text>
           </Stack>
-          <Elapsed since={shift.started_at} />
+          {saysFinished ? (
+            <Pill tone="info" label={t('team.saysFinished')} />
+          ) : (
+            <Elapsed since={shift.started_at} />
+          )}
         </Row>
       </Row>
     </Card>
@@ -63,17 +81,25 @@ function Worker({ shift }: { shift: Shift }): ReactElement {
 
 function SiteCounts(): ReactElement | null {
   const { t } = useTranslation();
+  const switchTo = useSwitchLocation();
   const counts = useWorkingCounts().data ?? [];
   if (counts.length < 2) return null;
   const total = counts.reduce((sum, { working }) => sum + working, 0);
-  const all = { location_id: 'all', name: t('team.allSites'), working: total };
   return (
     <Row wrap align="stretch">
-      {[...counts, all].map(({ location_id, name, working }) => (
-        <View key={location_id} testID="site-count" style={styles.count}>
+      {counts.map(({ location_id, name, working }) => (
+        <Touch
+          key={location_id}
+          testID="site-count"
+          style={styles.count}
+          onPress={() => switchTo(location_id)}
+        >
           <FigureTile value={working} caption={name} />
-        </View>
+        </Touch>
       ))}
+      <View testID="site-count" style={styles.count}>
+        <FigureTile value={total} caption={t('team.allSites')} />
+      </View>
     </Row>
   );
 }
@@ -83,16 +109,24 @@ export function NowWorking(): ReactElement {
   const { location, isOwner } = useWorkplace();
   const query = useNowWorking();
   const isCutOff = useObservable(linkState) === 'lost';
+  const requests = useTeamWaiting().data?.requests ?? [];
   const count = query.data?.length ?? 0;
   return (
     <List
       query={query}
       items={query.data}
-      renderItem={(shift) => <Worker shift={shift} />}
+      renderItem={(shift) => (
+        <Worker
+          shift={shift}
+          saysFinished={requests.some((request) =>
+            endsShift(request, shift.id),
+          )}
+        />
+      )}
       empty={{
         icon: 'coffee',
         title: t('team.nobody'),
-        message: t('team.nobodyDetail'),
+        message: t('team.nobodyDetail', { location: location.name }),
       }}
       header={
         <>

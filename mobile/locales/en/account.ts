@@ -7,6 +7,9 @@ export const account = {
   noProvider:
     'This server offers no way to sign in on this device. Ask whoever runs it.',
   sessionEnded: 'Your session has ended. Sign in again to continue.',
+  deactivatedTitle: 'You no longer have access to {{location}}',
+  deactivatedMessage:
+    'Your membership was deactivated. Your hours are kept. If this is a mistake, ask your manager.',
   demoKey: 'Demo key',
   demoKeyHint: 'The server prints it as it starts, at the end of its link.',
   demoKeyWrong: 'This isn’t the key of this demo.',

@@ -7,6 +7,7 @@ export const clock = {
   onShift: 'On shift',
   offShift: 'Off shift',
   since: 'Since {{time}}',
+  yesterday: 'yesterday {{time}}',
   sinceAt: 'Since {{time}} at {{location}}',
   clockedIn: 'Clocked in on site',
   clockedInDetail: '{{distance}} from {{location}}',
@@ -20,6 +21,8 @@ export const clock = {
   browserSettings:
     'Tap the icon beside the address at the top, open this site’s settings or permissions, and set Location to Allow. Then try again.',
   outside: 'Outside site area ({{distance}} away)',
+  standingAt: 'You seem to be at {{location}}',
+  inAt: 'Clock in at {{location}}',
   alreadyOpenAt: 'Already clocked in at {{location}}',
   notConfirmed: 'Not confirmed yet',
   offline: 'No connection',

@@ -33,8 +33,8 @@ export const hours = {
     corrected: 'Corrected',
   },
   fix: {
-    in: 'In: {{distance}} m away ±{{accuracy}}',
-    out: 'Out: {{distance}} m away ±{{accuracy}}',
+    in: 'In: {{distance}} m away (±{{accuracy}} m)',
+    out: 'Out: {{distance}} m away (±{{accuracy}} m)',
   },
   events: 'Clock events',
   clocked: { in: 'In · {{time}}', out: 'Out · {{time}}' },
@@ -56,6 +56,7 @@ export const hours = {
 
   correction: 'Correction',
   kinds: {
+    start: 'Start without a clock-in',
     add: 'Missed shift',
     change: 'Change of times',
     void: 'Shift not worked',

@@ -24,6 +24,8 @@ export const people = {
   reactivate: 'Reactivate',
   invites: 'Open invites',
   inviteDetail: '{{role}} · until {{date}}',
+  invite: 'Invite',
+  revokeInvite: 'Revoke this invite',
   revoke: 'Revoke',
   keep: 'Keep',
   revokeTitle: 'Revoke this invite?',

@@ -11,6 +11,11 @@ export const reports = {
     compliance:
       'Temperatures with corrective notes, safety checks, and cleaning done and missed.',
   },
+  unsettled_one:
+    '{{count}} shift in this period waits for review, so the totals may change.',
+  unsettled_other:
+    '{{count}} shifts in this period wait for review, so the totals may change.',
+  review: 'Review',
   period: 'Period',
   periods: {
     thisWeek: 'This week',

@@ -5,6 +5,7 @@ export const settings = {
   notificationsDetail:
     'Alerts and reminders. With them off, notices still collect under the bell.',
   business: 'Business',
+  rename: 'Rename the business',
   plans: { free: 'Free plan', paid: 'Paid plan' },
   members_one: '{{count}} active member',
   members_other: '{{count}} active members',

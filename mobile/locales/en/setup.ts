@@ -54,17 +54,21 @@ export const setup = {
   locations: 'Locations',
   switchLocation: '{{name}}, switch location',
   invite: 'Invite someone',
+  firstInvite: 'Bring in your team',
+  firstInviteDetail:
+    'Send each person a code. They clock in on their own phone.',
   inviteRole: 'Role',
   inviteTo: 'They will join {{location}}.',
   inviteCreate: 'Create invite code',
   inviteAnother: 'Create another',
   inviteValid: 'For one person, until {{date}}.',
-  inviteCopy: 'Copy',
+  inviteCopy: 'Copy code',
+  inviteCopyMessage: 'Copy invitation',
   inviteCopied: 'Copied',
   inviteMessage:
-    'Join {{business}} ({{location}}) on Shift Staff Task. Sign in and enter the invite code {{code}}. It works once, until {{date}}.',
+    'Join {{business}} ({{location}}) on Shift Staff Task. Sign in and enter the invite code {{code}}. It works once, until {{date}}.\n{{link}}',
   planFull:
-    'All {{limit}} places on the free plan are taken. Someone new can use this code only after you upgrade or deactivate a member.',
+    'All {{limit}} places on the free plan are taken. Someone new can use this code only after the owner upgrades or a member is deactivated.',
   errors: {
     plan_limit:
       'The free plan allows 10 active members. The owner can upgrade to add more.',

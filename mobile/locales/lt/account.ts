@@ -7,6 +7,9 @@ export const account = {
   noProvider:
     'Šiame įrenginyje prie šio serverio prisijungti negalima. Kreipkitės į jo administratorių.',
   sessionEnded: 'Jūsų seansas baigėsi. Norėdami tęsti, prisijunkite iš naujo.',
+  deactivatedTitle: 'Nebeturite prieigos: {{location}}',
+  deactivatedMessage:
+    'Jūsų narystė išjungta. Darbo valandos išsaugotos. Jei tai klaida, kreipkitės į vadovą.',
   demoKey: 'Demonstracijos raktas',
   demoKeyHint: 'Paleistas serveris jį parodo savo nuorodos gale.',
   demoKeyWrong: 'Šis raktas šiai demonstracijai netinka.',

@@ -7,6 +7,7 @@ export const clock = {
   onShift: 'Pamainoje',
   offShift: 'Ne pamainoje',
   since: 'Nuo {{time}}',
+  yesterday: 'vakar {{time}}',
   sinceAt: 'Nuo {{time}}, {{location}}',
   clockedIn: 'Pamaina pradėta darbo vietoje',
   clockedInDetail: '{{distance}} nuo „{{location}}“',
@@ -20,6 +21,8 @@ export const clock = {
   browserSettings:
     'Palieskite piktogramą šalia adreso, atidarykite šios svetainės nustatymus ar leidimus ir leiskite naudoti vietą. Tada bandykite dar kartą.',
   outside: 'Esate ne darbo vietoje (už {{distance}})',
+  standingAt: 'Panašu, kad esate padalinyje „{{location}}“',
+  inAt: 'Pradėti pamainą: {{location}}',
   alreadyOpenAt: 'Pamaina jau pradėta: {{location}}',
   notConfirmed: 'Dar nepatvirtinta',
   offline: 'Nėra ryšio',

@@ -37,8 +37,8 @@ export const hours = {
     corrected: 'Pataisyta',
   },
   fix: {
-    in: 'Pradėta už {{distance}} m ±{{accuracy}}',
-    out: 'Baigta už {{distance}} m ±{{accuracy}}',
+    in: 'Pradėta už {{distance}} m (±{{accuracy}} m)',
+    out: 'Baigta už {{distance}} m (±{{accuracy}} m)',
   },
   events: 'Žymėjimai',
   clocked: { in: 'Pradėta · {{time}}', out: 'Baigta · {{time}}' },
@@ -60,6 +60,7 @@ export const hours = {
 
   correction: 'Pataisymas',
   kinds: {
+    start: 'Nepažymėta pradžia',
     add: 'Praleista pamaina',
     change: 'Laiko pakeitimas',
     void: 'Pamaina nedirbta',

@@ -1,5 +1,5 @@
 export const people = {
-  search: 'Ieškoti pagal vardą ar vaidmenį',
+  search: 'Vardas ar vaidmuo',
   noMatch: 'Patikrinkite rašybą arba pakvieskite mygtuku viršuje.',
   active: 'Nariai ({{number}})',
   deactivated: 'Išjungti',
@@ -27,6 +27,8 @@ export const people = {
   reactivate: 'Įjungti narystę',
   invites: 'Galiojantys kvietimai',
   inviteDetail: '{{role}} · iki {{date}}',
+  invite: 'Kvietimas',
+  revokeInvite: 'Atšaukti kvietimą',
   revoke: 'Atšaukti',
   keep: 'Palikti',
   revokeTitle: 'Atšaukti šį kvietimą?',

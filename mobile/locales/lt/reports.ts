@@ -15,6 +15,15 @@ export const reports = {
     compliance:
       'Temperatūra ir korekciniai veiksmai, saugos patikros, atliktas ir praleistas valymas.',
   },
+  unsettled_one:
+    'Peržiūros laukia {{count}} šio laikotarpio pamaina, sumos gali keistis.',
+  unsettled_few:
+    'Peržiūros laukia {{count}} šio laikotarpio pamainos, sumos gali keistis.',
+  unsettled_many:
+    'Peržiūros laukia {{count}} šio laikotarpio pamainos, sumos gali keistis.',
+  unsettled_other:
+    'Peržiūros laukia {{count}} šio laikotarpio pamainų, sumos gali keistis.',
+  review: 'Peržiūrėti',
   period: 'Laikotarpis',
   periods: {
     thisWeek: 'Ši savaitė',

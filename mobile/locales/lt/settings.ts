@@ -5,6 +5,7 @@ export const settings = {
   notificationsDetail:
     'Įspėjimai ir priminimai. Juos išjungus, pranešimus rasite po varpeliu.',
   business: 'Įmonė',
+  rename: 'Pervadinti įmonę',
   plans: { free: 'Nemokamas planas', paid: 'Mokamas planas' },
   members_one: '{{count}} aktyvus narys',
   members_few: '{{count}} aktyvūs nariai',

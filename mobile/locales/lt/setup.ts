@@ -56,17 +56,21 @@ export const setup = {
   locations: 'Padaliniai',
   switchLocation: '{{name}}, keisti padalinį',
   invite: 'Pakviesti žmogų',
+  firstInvite: 'Suburkite komandą',
+  firstInviteDetail:
+    'Kiekvienam nusiųskite kodą. Pamainas jie žymės savo telefonu.',
   inviteRole: 'Vaidmuo',
   inviteTo: 'Kviečiama į padalinį „{{location}}“.',
   inviteCreate: 'Sukurti kvietimo kodą',
   inviteAnother: 'Sukurti dar vieną',
   inviteValid: 'Vienam žmogui, galioja iki {{date}}',
-  inviteCopy: 'Kopijuoti',
+  inviteCopy: 'Kopijuoti kodą',
+  inviteCopyMessage: 'Kopijuoti kvietimą',
   inviteCopied: 'Nukopijuota',
   inviteMessage:
-    'Kviečiame į „{{business}}“ ({{location}}) komandą programėlėje „Shift Staff Task“. Prisijunkite ir įveskite kvietimo kodą {{code}}. Jis vienkartinis ir galioja iki {{date}}',
+    'Kviečiame į „{{business}}“ ({{location}}) komandą programėlėje „Shift Staff Task“. Prisijunkite ir įveskite kvietimo kodą {{code}}. Jis vienkartinis ir galioja iki {{date}}\n{{link}}',
   planFull:
-    'Visos {{limit}} nemokamo plano vietų užimtos. Naujas žmogus kodą panaudos tik jums pakeitus planą arba išjungus kurį nors narį.',
+    'Visos {{limit}} nemokamo plano vietų užimtos. Naujas žmogus kodą panaudos tik pakeitus planą arba išjungus kurį nors narį.',
   errors: {
     plan_limit:
       'Nemokamame plane gali būti 10 aktyvių narių. Norėdamas pridėti daugiau, savininkas turi pakeisti planą.',

@@ -7,8 +7,10 @@ export const team = {
   working_many: 'Dirba {{count}} žmogaus',
   working_other: 'Dirba {{count}} žmonių',
   inAt: 'Nuo {{time}}',
+  saysFinished: 'Pranešė, kad baigė',
   nobody: 'Šiuo metu niekas nedirba',
-  nobodyDetail: 'Pradėję pamainą žmonės čia atsiranda iškart.',
+  nobodyDetail:
+    'Pradėję pamainą padalinyje „{{location}}“, žmonės čia atsiranda iškart.',
   notLive: 'Jungiamasi iš naujo. Sąrašas gali būti pasenęs.',
   errors: {},
 };

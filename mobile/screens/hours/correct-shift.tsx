@@ -74,7 +74,7 @@ export function CorrectShiftScreen({
   route,
 }: ScreenProps<'CorrectShift'>): ReactElement {
   const { t } = useTranslation();
-  const { asks, why, ...ids } = route.params ?? {};
+  const { asks, why, at = '', ...ids } = route.params ?? {};
   const { location, membership } = useWorkplace();
   const open = useOpenShift();
   const members = useMembers().data;
@@ -118,6 +118,8 @@ export function CorrectShiftScreen({
         shift,
         request,
         asks,
+        // In a browser it comes from the address, where it may be anything.
+        triedAt: Date.parse(at) || undefined,
         reason: why ?? (isOwn ? request?.reason : undefined) ?? '',
         nextStart: isOwn ? open?.shift.started_at : undefined,
       }}

@@ -8,7 +8,12 @@ import { ShiftActions } from '@/components/hours/ShiftActions';
 import { FixFacts } from '@/components/hours/ShiftCard';
 import { ShiftHeading } from '@/components/hours/ShiftHeading';
 import { ShiftPills } from '@/components/hours/ShiftPills';
-import { joined, lengthText, spanText } from '@/components/hours/wording';
+import {
+  joined,
+  kindText,
+  lengthText,
+  spanText,
+} from '@/components/hours/wording';
 import {
   Card,
   List,
@@ -19,20 +24,20 @@ import {
   Stack,
   Text,
 } from '@/components/kit';
-import { useHoursPlace, useReviewList } from '@/hooks/useHours';
+import { useHoursPlace } from '@/hooks/useHours';
+import { useReviewList } from '@/hooks/useWaitingHours';
 import { SPACE } from '@/theme';
 
 function RequestItem({ request }: { request: Correction }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card testID="review-item" stripe="primary">
       <Stack>
-        <ShiftHeading about={request} opens={request.shift_id} />
+        <ShiftHeading withPlace about={request} opens={request.shift_id} />
         {request.kind !== 'change' && (
           <Row>
             <Pill
               tone={request.kind === 'void' ? 'danger' : 'info'}
-              label={t(`hours.kinds.${request.kind}`)}
+              label={kindText(request)}
             />
           </Row>
         )}
@@ -48,7 +53,7 @@ function FlaggedItem({ shift }: { shift: Shift }): ReactElement {
   return (
     <Card testID="review-item" stripe="amber">
       <Stack>
-        <ShiftHeading about={shift} opens={shift.id} />
+        <ShiftHeading withPlace about={shift} opens={shift.id} />
         <Stack gap={SPACE.sm}>
           <ShiftPills shift={shift} />
           <Text variant="strong">

@@ -34,7 +34,7 @@ function correctionText(
 }
 
 const fixText = (distance: number | null, accuracy: number | null): string =>
-  distance === null ? '' : `${distance} ±${accuracy} m`;
+  distance === null ? '–' : `${distance}±${accuracy}`;
 
 function shiftRow(
   scope: Scope,
@@ -57,8 +57,7 @@ function shiftRow(
     in_accuracy_m,
     out_distance_m,
     out_accuracy_m,
-    in_fix: fixText(in_distance_m, in_accuracy_m),
-    out_fix: fixText(out_distance_m, out_accuracy_m),
+    fixes: `${fixText(in_distance_m, in_accuracy_m)} / ${fixText(out_distance_m, out_accuracy_m)}`,
     state: words.shiftStates[shift.state],
     flags: listed([
       ...shift.flags.map((flag) => words.shiftFlags[flag]),
@@ -176,11 +175,12 @@ export function attendanceReport(scope: Scope): Report {
       {
         title: scope.words.shifts,
         columns: [
-          { field: 'person', width: 20 },
-          { field: 'started_at', width: 19, under: ['in_fix'] },
-          { field: 'ended_at', width: 19, under: ['out_fix'] },
-          { field: 'minutes', width: 10, numeric: true },
-          { field: 'state', width: 32, under: ['flags', 'corrections'] },
+          { field: 'person', width: 19 },
+          { field: 'started_at', width: 16 },
+          { field: 'ended_at', width: 16 },
+          { field: 'minutes', width: 9, numeric: true },
+          { field: 'fixes', width: 16 },
+          { field: 'state', width: 24, under: ['flags', 'corrections'] },
         ],
         pages,
       },

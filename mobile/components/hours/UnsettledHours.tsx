@@ -1,12 +1,13 @@
 import type { Correction } from '@shift-staff/core/attendance/correction-schemas';
-import { endsShift, lacksEnd } from '@shift-staff/core/attendance/corrections';
+import { lacksEnd } from '@shift-staff/core/attendance/corrections';
 import type { Shift } from '@shift-staff/core/attendance/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Stack, Text } from '@/components/kit';
 import { useMe } from '@/contexts/AccountContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useHoursPlace, useOwnWaiting } from '@/hooks/useHours';
+import { useHoursPlace } from '@/hooks/useHours';
+import { useOwnWaiting } from '@/hooks/useWaitingHours';
 import { SPACE } from '@/theme';
 import { dayText, joined, spanText } from './wording';
 
@@ -18,7 +19,13 @@ function AskForEnd({ shift }: { shift: Shift }): ReactElement {
     <Card
       stripe="amber"
       onPress={() =>
-        navigation.navigate('CorrectShift', { shift: shift.id, asks: 'end' })
+        navigation.navigate('CorrectShift', {
+          shift: shift.id,
+          asks: 'end',
+          why: shift.flags.includes('auto_closed')
+            ? t('clock.forgotReason')
+            : undefined,
+        })
       }
     >
       <Text variant="strong">{t('hours.whenFinished')}</Text>
@@ -66,14 +73,15 @@ function WaitingRequest({ request }: { request: Correction }): ReactElement {
   );
 }
 
-/** On Home: the latest shift that lacks its end, and requests that stand in for a clock event. */
-export function ForgottenClockOut(): ReactElement {
+/** On Home: the latest shift that lacks its end, and requests that concern the shift under way. */
+export function UnsettledHours(): ReactElement {
   const { open_shifts } = useMe();
   const { requests, flagged } = useOwnWaiting();
   const unfinished = flagged.find(({ state }) => state === 'auto_closed');
   const current = requests.filter(
     (request) =>
-      lacksEnd(request) || open_shifts.some(({ id }) => endsShift(request, id)),
+      lacksEnd(request) ||
+      open_shifts.some(({ id }) => id === request.shift_id),
   );
   return (
     <>
