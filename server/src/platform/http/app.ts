@@ -4,7 +4,6 @@ import { done } from '@shift-staff/core/shared/schemas';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { parse } from 'node:querystring';
@@ -17,6 +16,7 @@ import type { Api } from './api';
 import { replyWithError } from './errors';
 import { guardRoutes } from './guard';
 import { addSecurityHeaders } from './security-headers';
+import { serializerCompiler } from './serializer';
 import { serveWebApp } from './web-app';
 
 const JSON_BYTES_MAX = 64 * 1024;
