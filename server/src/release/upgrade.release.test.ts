@@ -26,7 +26,15 @@ test.each(backups)('%s restores into this release', async (name) => {
     reader.all(`${route}?location=${location.id}${query}`);
 
   expect(await list('/shifts', '&from=2026-12-07&to=2026-12-07')).toMatchObject(
-    [{ display_name: 'Tom Baker', minutes: 480, state: 'closed' }],
+    [
+      {
+        display_name: 'Tom Baker',
+        minutes: 480,
+        state: 'closed',
+        in_distance_m: 40,
+        out_accuracy_m: 10,
+      },
+    ],
   );
   const [{ id }] = await list('/tasks', '&filter=done');
   const task = await reader.get(`/tasks/${id}`);

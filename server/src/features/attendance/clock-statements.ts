@@ -14,8 +14,9 @@ export const openShift = statement(
      insert into clock_events (id, at, lat, lng, accuracy_m, distance_m, type, membership_id)
      select $1, $2, $3, $4, $5, $6, 'in', id from member
    ), shift as (
-     insert into shifts (id, membership_id, user_id, location_id, business_id, in_event_id, started_at, state)
-     select $9, id, user_id, location_id, $10, $1, $2, 'open' from member
+     insert into shifts (id, membership_id, user_id, location_id, business_id, state,
+                         in_event_id, started_at, in_accuracy_m, in_distance_m)
+     select $9, id, user_id, location_id, $10, 'open', $1, $2, $5, $6 from member
    )
    select pg_notify('${EVENT_CHANNEL}', $7) from member`,
 );
@@ -28,14 +29,14 @@ export const closeShift = statement<
   `with shift as (
      update shifts
      set state = 'closed', out_event_id = $1, ended_at = $2, minutes = $10,
+         out_accuracy_m = $5, out_distance_m = $6,
          flags = flags || $11::text[], needs_review = needs_review or $11 <> '{}'
      where id = $8 and state = 'open' and started_at = $9
-     returning membership_id, in_event_id, flags, needs_review
+     returning membership_id, flags, needs_review, in_distance_m, in_accuracy_m
    ), event as (
      insert into clock_events (id, at, lat, lng, accuracy_m, distance_m, type, membership_id)
      select $1, $2, $3, $4, $5, $6, 'out', membership_id from shift
    )
-   select flags, needs_review, distance_m as in_distance_m, accuracy_m as in_accuracy_m,
-          pg_notify('${EVENT_CHANNEL}', $7)
-   from shift left join clock_events on clock_events.id = in_event_id`,
+   select flags, needs_review, in_distance_m, in_accuracy_m, pg_notify('${EVENT_CHANNEL}', $7)
+   from shift`,
 );

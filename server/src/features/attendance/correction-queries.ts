@@ -4,22 +4,13 @@ import type {
   ShiftTrail,
 } from '@shift-staff/core/attendance/correction-schemas';
 import { outcomeOf } from '@shift-staff/core/attendance/corrections';
+import type { ShiftState } from '@shift-staff/core/attendance/schemas';
 import type { Page } from '@shift-staff/core/shared/schemas';
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  lt,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
-import { users } from '../../platform/database/tables/accounts';
+import { nameOf, rows } from '../../platform/database/query';
 import {
   clockEvents,
   shiftCorrections,
@@ -30,40 +21,42 @@ import { found } from '../../platform/refusal';
 import { requireAccessToHours, type Scope } from './scope';
 import { findShifts } from './shift-queries';
 
-const requester = alias(users, 'requester');
-const decider = alias(users, 'decider');
 const TRAIL_MAX = 500;
+
+/** With its shift as that is now, if it has one. */
+interface StoredCorrection extends Correction {
+  position: number;
+  shift_state: ShiftState;
+  shift_started_at: string;
+  shift_ended_at: string | null;
+}
 
 /** Newest first. A waiting request is shown as approving it now would turn out. */
 async function findCorrections(
   db: Db,
   where: SQL | undefined,
   limit: number,
-): Promise<(Correction & { position: number })[]> {
-  const stored = await db
-    .select({
-      ...getTableColumns(shiftCorrections),
-      display_name: users.display_name,
-      requested_by_name: requester.display_name,
-      decided_by_name: decider.display_name,
-      shift: {
-        state: shifts.state,
-        started_at: shifts.started_at,
-        ended_at: shifts.ended_at,
-      },
-    })
-    .from(shiftCorrections)
-    .innerJoin(users, eq(users.id, shiftCorrections.user_id))
-    .innerJoin(requester, eq(requester.id, shiftCorrections.requested_by))
-    .leftJoin(decider, eq(decider.id, shiftCorrections.decided_by))
-    .leftJoin(shifts, eq(shifts.id, shiftCorrections.shift_id))
-    .where(where)
-    .orderBy(desc(shiftCorrections.position))
-    .limit(limit);
+): Promise<StoredCorrection[]> {
+  const stored = await rows<StoredCorrection>(
+    db,
+    sql`select shift_corrections.*, false as stale,
+          ${nameOf('shift_corrections.user_id')} as display_name,
+          ${nameOf('requested_by')} as requested_by_name,
+          ${nameOf('decided_by')} as decided_by_name,
+          shifts.state as shift_state, shifts.started_at as shift_started_at,
+          shifts.ended_at as shift_ended_at
+        from shift_corrections left join shifts on shifts.id = shift_id
+        where ${where ?? true} order by position desc limit ${limit}`,
+  );
 
-  return stored.map(({ shift, ...correction }) => {
-    if (correction.state !== 'pending' || !shift)
-      return { ...correction, stale: false };
+  return stored.map((correction) => {
+    if (correction.state !== 'pending' || !correction.shift_id)
+      return correction;
+    const shift = {
+      state: correction.shift_state,
+      started_at: correction.shift_started_at,
+      ended_at: correction.shift_ended_at,
+    };
     const outcome = outcomeOf(correction, shift);
     if (!outcome) return { ...correction, stale: true };
     return {
@@ -71,7 +64,6 @@ async function findCorrections(
       ...outcome,
       before_started_at: shift.started_at,
       before_ended_at: shift.ended_at,
-      stale: false,
     };
   });
 }

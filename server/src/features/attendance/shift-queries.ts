@@ -2,31 +2,19 @@ import type {
   PersonTotal,
   Shift,
   ShiftQuery,
-  ShiftState,
   WorkingCount,
 } from '@shift-staff/core/attendance/schemas';
 import { id, instantInput, type Page } from '@shift-staff/core/shared/schemas';
 import { compareNames } from '@shift-staff/core/shared/order';
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
-import { users } from '../../platform/database/tables/accounts';
-import { clockEvents, shifts } from '../../platform/database/tables/attendance';
+import { nameOf, rows } from '../../platform/database/query';
+import { shifts } from '../../platform/database/tables/attendance';
 import { locations } from '../../platform/database/tables/team';
 import { readCursor, toPage } from '../../platform/paging';
 import type { Scope } from './scope';
 
-const inEvent = alias(clockEvents, 'in_event');
-const outEvent = alias(clockEvents, 'out_event');
 const shiftKey = z.tuple([instantInput, id]);
 
 /** Newest first. */
@@ -35,22 +23,12 @@ export function findShifts(
   where: SQL | undefined,
   limit: number,
 ): Promise<Shift[]> {
-  return db
-    .select({
-      ...getTableColumns(shifts),
-      display_name: users.display_name,
-      in_distance_m: inEvent.distance_m,
-      in_accuracy_m: inEvent.accuracy_m,
-      out_distance_m: outEvent.distance_m,
-      out_accuracy_m: outEvent.accuracy_m,
-    })
-    .from(shifts)
-    .innerJoin(users, eq(users.id, shifts.user_id))
-    .leftJoin(inEvent, eq(inEvent.id, shifts.in_event_id))
-    .leftJoin(outEvent, eq(outEvent.id, shifts.out_event_id))
-    .where(where)
-    .orderBy(desc(shifts.started_at), desc(shifts.id))
-    .limit(limit);
+  return rows(
+    db,
+    sql`select *, ${nameOf('user_id')} as display_name
+        from shifts where ${where ?? true}
+        order by started_at desc, id desc limit ${limit}`,
+  );
 }
 
 export async function listShifts(
@@ -72,34 +50,21 @@ export async function listShifts(
   return toPage(found, limit, (last) => [last.started_at, last.id]);
 }
 
-const countOf = (state: ShiftState): SQL<number> =>
-  sql`count(*) filter (where ${shifts.state} = ${state})`;
-
 /** Everyone with a shift in the scope, deactivated people too, by name. */
 export async function totalsByPerson(
   db: Db,
   scope: Scope,
 ): Promise<PersonTotal[]> {
-  const sums = db
-    .select({
-      user_id: shifts.user_id,
-      minutes: sql<number>`coalesce(sum(${shifts.minutes}), 0)`.as('minutes'),
-      shifts: countOf('closed').as('shifts'),
-      open: countOf('open').as('open'),
-      unfinished: countOf('auto_closed').as('unfinished'),
-      needs_review:
-        sql<number>`count(*) filter (where ${shifts.needs_review})`.as(
-          'needs_review',
-        ),
-    })
-    .from(shifts)
-    .where(scope(shifts))
-    .groupBy(shifts.user_id)
-    .as('sums');
-  const totals = await db
-    .select({ ...sums._.selectedFields, display_name: users.display_name })
-    .from(sums)
-    .innerJoin(users, eq(users.id, sums.user_id));
+  const totals = await rows<PersonTotal>(
+    db,
+    sql`select user_id, ${nameOf('user_id')} as display_name,
+          coalesce(sum(minutes), 0) as minutes,
+          count(*) filter (where state = 'closed') as shifts,
+          count(*) filter (where state = 'open') as open,
+          count(*) filter (where state = 'auto_closed') as unfinished,
+          count(*) filter (where needs_review) as needs_review
+        from shifts where ${scope(shifts)} group by user_id`,
+  );
   return totals.sort((one, other) =>
     compareNames(one.display_name, other.display_name),
   );

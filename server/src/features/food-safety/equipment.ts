@@ -2,6 +2,7 @@ import type {
   Equipment,
   EquipmentChange,
   NewEquipment,
+  Reading,
 } from '@shift-staff/core/food-safety/schemas';
 import {
   EQUIPMENT_MAX,
@@ -11,15 +12,13 @@ import { compareNames } from '@shift-staff/core/shared/order';
 import { toIso } from '@shift-staff/core/shared/time';
 import type { Role } from '@shift-staff/core/team/roles';
 import type { Location } from '@shift-staff/core/team/schemas';
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { requireRole, type Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
-import { insertOnce } from '../../platform/database/query';
-import { users } from '../../platform/database/tables/accounts';
+import { insertOnce, nameOf, rows } from '../../platform/database/query';
 import {
   equipment,
   pastRanges,
-  readings,
 } from '../../platform/database/tables/food-safety';
 import type { Services } from '../../platform/feature';
 import { found, Refusal } from '../../platform/refusal';
@@ -42,23 +41,22 @@ export async function equipmentFor(
 }
 
 async function findEquipment(db: Db, where: SQL): Promise<Equipment[]> {
-  const last = db
-    .select()
-    .from(readings)
-    .where(eq(readings.equipment_id, equipment.id))
-    .orderBy(desc(readings.at), desc(readings.position))
-    .limit(1)
-    .as('last');
-  const joined = await db
-    .select()
-    .from(equipment)
-    .leftJoinLateral(last, sql`true`)
-    .leftJoin(users, eq(users.id, last.by))
-    .where(where);
-  return joined.map((row) => ({
-    ...row.equipment,
-    last_reading: row.last &&
-      row.users && { ...row.last, by_name: row.users.display_name },
+  const units = await rows<StoredEquipment>(
+    db,
+    sql`select * from equipment where ${where}`,
+  );
+  const latest = await rows<Reading>(
+    db,
+    sql`select last.*, ${nameOf('last.by')} as by_name
+        from equipment, lateral (
+          select * from readings where equipment_id = equipment.id
+          order by at desc, position desc limit 1) last
+        where ${where}`,
+  );
+  const byUnit = new Map(latest.map((each) => [each.equipment_id, each]));
+  return units.map((unit) => ({
+    ...unit,
+    last_reading: byUnit.get(unit.id) ?? null,
   }));
 }
 

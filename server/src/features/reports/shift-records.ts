@@ -37,8 +37,8 @@ function selectShifts(where: SQL, order: SQL): SQL {
     select shifts.id, user_id, display_name, minutes, state, flags, needs_review,
       date_part('epoch', started_at) * 1000 as started_ms,
       date_part('epoch', ended_at) * 1000 as ended_ms,
-      round(in_event.distance_m) as in_distance_m, round(in_event.accuracy_m) as in_accuracy_m,
-      round(out_event.distance_m) as out_distance_m, round(out_event.accuracy_m) as out_accuracy_m,
+      round(in_distance_m) as in_distance_m, round(in_accuracy_m) as in_accuracy_m,
+      round(out_distance_m) as out_distance_m, round(out_accuracy_m) as out_accuracy_m,
       case when flags <> '{}' or state = 'void' then (
         select json_agg(json_build_object(
           'reason', reason, 'by', decider.display_name,
@@ -49,8 +49,6 @@ function selectShifts(where: SQL, order: SQL): SQL {
       ) end as corrections
     from shifts
       join users on users.id = user_id
-      left join clock_events in_event on in_event.id = in_event_id
-      left join clock_events out_event on out_event.id = out_event_id
     where ${where} order by ${order}`;
 }
 

@@ -127,7 +127,7 @@ export async function describeInFull(
   const details = new Map<string, TaskDetail>();
   for (const row of rows) {
     const task = describe(names, row, now, viewer);
-    details.set(row.id, { ...task, comments: [], attempts: [] });
+    details.set(row.id, Object.assign(task, { comments: [], attempts: [] }));
   }
   for (const comment of said) {
     const author_name = names.nameOf(comment.author_id);

@@ -1,26 +1,32 @@
-import { toIso } from '@shift-staff/core/shared/time';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { rootCause } from '../log';
 import { Refusal } from '../refusal';
+import { readInstant } from './columns';
 import type { Database, Db } from './database';
 
 const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
 pg.types.setTypeParser(INT8, Number);
 pg.types.setTypeParser(DATE, String);
-pg.types.setTypeParser(TIMESTAMPTZ, toIso);
+pg.types.setTypeParser(TIMESTAMPTZ, readInstant);
 
-/** Runs SQL that the query builder cannot say well. Instants come back as ISO 8601. */
+/** Runs SQL that the query builder cannot say well, or reads too slowly. Instants come back as ISO 8601. */
 export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
   const result = await db.execute(query);
   // Drizzle turns the driver's parser for instants off.
   for (const { name, dataTypeID } of result.fields) {
     if (dataTypeID !== TIMESTAMPTZ) continue;
-    for (const row of result.rows) row[name] &&= toIso(row[name] as string);
+    for (const row of result.rows)
+      row[name] &&= readInstant(row[name] as string);
   }
   return result.rows as Row[];
+}
+
+/** The name of the person in a column. It takes less planning than a join. */
+export function nameOf(column: string): SQL {
+  return sql.raw(`(select display_name from users where users.id = ${column})`);
 }
 
 /** For hot paths: planned once per connection. It runs outside any transaction. */
