@@ -54,12 +54,18 @@ test('an owner sets up a business, invites someone and adds a location', async (
   ]);
 
   await test.step('an invite, copied and typed carelessly, lets someone in', async () => {
-    await goToTab(page, 'Team');
-    await button(page, 'Invite someone').click();
+    await button(page, /^Bring in your team/).click();
     await button(page, 'Create invite code').click();
+    await button(page, 'Copy invitation').click();
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toContain(`${server.url}/app/`);
     await button(page, 'Copy code').click();
     await expect(shown(page, 'Copied')).toBeVisible();
-    const code = await page.evaluate(() => navigator.clipboard.readText());
+    const code = await page.getByTestId('invite-code').innerText();
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toBe(code);
     await button(page, 'Close').click();
 
     const joiner = await open(await newPerson(server.url, 'Tom Baker'));
@@ -72,6 +78,7 @@ test('an owner sets up a business, invites someone and adds a location', async (
     );
     await button(joiner, 'Join').click();
     await expect(shown(joiner, 'Rytas café')).toBeVisible();
+    await expect(button(page, /^Bring in your team/)).toHaveCount(0);
     await goToTab(joiner, 'More');
     await expect(button(joiner, /^Settings/)).toBeVisible();
     await expect(button(joiner, 'Location settings')).toHaveCount(0);
@@ -81,6 +88,7 @@ test('an owner sets up a business, invites someone and adds a location', async (
     await goToTab(page, 'More');
     await expectAccessible(page);
     await button(page, 'Add a location').click();
+    await expect(button(page, 'Time zone: Europe/Vilnius')).toBeVisible();
     await field(page, 'Location name').fill('Station');
     await field(page, 'Latitude').fill('54.6704, 25.2797');
     await expect(field(page, 'Longitude')).toHaveValue('25.2797');

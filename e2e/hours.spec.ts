@@ -85,10 +85,12 @@ test('a closer who opens next morning is asked, and is never paid for the night'
   await field(phone, 'End').fill('00:15');
   await expect(shown(phone, '7 h 15 min · 17:00 – 9 Feb 00:15')).toBeVisible();
   await button(phone, 'Send for approval').click();
+  const office = await open(manager, { path: 'team' });
+  await expect(office.getByTestId('worker')).toContainText('Says they’ve left');
   await button(phone, 'Clock in').click();
   await expect(shown(phone, 'Clocked in on site')).toBeVisible();
 
-  const office = await open(manager, { path: 'review' });
+  await button(office, /1 shift to review/).click();
   await button(office, 'Correct with other times').click();
   await field(office, 'End').fill('08:00');
   await field(office, 'Reason').fill('The alarm was set at 23:30');
@@ -272,4 +274,12 @@ test('an owner finds, promotes, deactivates and reactivates someone, and revokes
   await expect(office.getByTestId('shift')).toContainText(
     'Deactivated on shift',
   );
+
+  await test.step('hours later, the time of day is not offered as the end', async () => {
+    server.clock.set(vilnius('2027-02-08 15:00'));
+    await office.getByTestId('shift').click();
+    await office.reload();
+    await button(office, 'Add the end').click();
+    await expect(field(office, 'End')).toHaveValue('');
+  });
 });

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { extractText } from 'unpdf';
 import { csvRecords } from '../server/src/testing/report-fixtures';
+import { correct } from '../server/src/testing/timesheets';
 import {
   button,
   clock,
@@ -29,11 +30,16 @@ test('a week of shifts downloads as CSV with minutes, and prints in Lithuanian',
     await clock(staff, 'out', location);
   }
   server.clock.set(vilnius('2027-02-08 09:00'));
+  const missed = { user_id: staff.id, location_id: location.id };
+  await correct(staff, missed, '2027-02-08 06:00', '2027-02-08 08:00');
 
   const page = await open(manager, { path: 'more' });
   await button(page, /^Reports/).click();
+  const warning = shown(page, '1 shift in this period waits for review');
+  await expect(warning).toBeVisible();
   await button(page, /^Period/).click();
   await page.getByRole('radio', { name: 'Last week' }).click();
+  await expect(warning).toHaveCount(0);
   await page.getByRole('radio', { name: 'CSV' }).click();
   await expectAccessible(page);
 

@@ -18,6 +18,11 @@ test('an owner sees the plan, changes their settings and deletes their account o
   await expect(shown(page, '3 of 10 active members')).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, 'Rename the business').click();
+  await field(page, 'Business name').fill('Rytas café');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Rytas café · Free plan')).toBeVisible();
+
   await button(page, /^Your name/).click();
   await field(page, 'Your name').fill('Ona Šimkutė');
   await button(page, 'Save').click();

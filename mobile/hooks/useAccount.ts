@@ -40,14 +40,13 @@ export function useAccountQuery(): UseQueryResult<Me> {
 
   // After a deactivation or a change of role, the cache holds what may no longer be seen.
   useEffect(() => {
+    if (!memberships) return;
     const lostAccess = before.current?.some(
       (old) =>
-        !memberships?.some(
-          ({ id, role }) => id === old.id && role === old.role,
-        ),
+        !memberships.some(({ id, role }) => id === old.id && role === old.role),
     );
     const left = before.current?.filter(
-      (old) => !memberships?.some(({ id }) => id === old.id),
+      (old) => !memberships.some(({ id }) => id === old.id),
     );
     before.current = memberships;
     if (left?.length) explainDeactivation(left);

@@ -99,10 +99,13 @@ export function useClocking(): Clocking {
     return () => clearTimeout(timer);
   }, [phase]);
 
-  function siteAround(fix: Fix): Location | undefined {
+  function otherSiteAround(fix: Fix, tried: Location): Location | undefined {
     return memberships
       .map((each) => each.location)
-      .find((site) => judgeFix(fix, site).code === 'on_site');
+      .find(
+        (site) =>
+          site.id !== tried.id && judgeFix(fix, site).code === 'on_site',
+      );
   }
 
   async function record(fix: Fix, site: Location): Promise<Shift> {
@@ -141,7 +144,7 @@ export function useClocking(): Clocking {
       if (hasCode(error, 'cancelled')) return;
       const standingAt =
         fix && !open && hasCode(error, 'outside_site')
-          ? siteAround(fix)
+          ? otherSiteAround(fix, site)
           : undefined;
       setFailure({ error, at, standingAt, shiftId: open?.shift.id, requestId });
       buzz('error');

@@ -36,8 +36,8 @@ export interface CorrectionSubject {
   /** When the person tried to clock, which may be a while before they could send this. */
   triedAt?: number;
   reason: string;
-  /** When the person's next shift began, which is the latest that this one can have ended. */
-  nextStart?: string;
+  /** The start of the shift that the person is on now, which may be a later one. */
+  openSince?: string;
 }
 
 export interface CorrectionDraft extends ShiftEntry {
@@ -64,15 +64,18 @@ function recordedSpan({ shift, request }: CorrectionSubject): Span | undefined {
   return shift && request ? asRequested(request, shift) : (shift ?? request);
 }
 
-/** An end is suggested only while it is plausible, since nobody checks a prefilled time. */
+/** An end is suggested only to someone who is finishing now, since nobody checks a prefilled time. */
 function suggestedEnd(
   { started_at }: Span,
-  { nextStart, triedAt = serverNow() }: CorrectionSubject,
+  { shift, openSince, triedAt = serverNow() }: CorrectionSubject,
   zone: string,
 ): string {
-  const end = nextStart && nextStart > started_at ? toMs(nextStart) : triedAt;
-  return minutesBetween(started_at, end) > 0 && !isLongShift(started_at, end)
-    ? localTimeOf(end, zone)
+  const endedEarlier =
+    shift?.state === 'auto_closed' ||
+    (openSince !== undefined && openSince > started_at) ||
+    isLongShift(started_at, triedAt);
+  return !endedEarlier && minutesBetween(started_at, triedAt) > 0
+    ? localTimeOf(triedAt, zone)
     : '';
 }
 

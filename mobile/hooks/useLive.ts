@@ -1,6 +1,5 @@
-import type { LiveEvent, LiveEventType } from '@shift-staff/core/shared/live';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { onWake } from '@/services/appState';
 import { followLocation, lastLiveEvent, linkState } from '@/services/live';
 import { refreshQueries } from '@/services/queryCache';
@@ -26,22 +25,6 @@ export function useLiveQueries(locationId: string | undefined): void {
     if (token && locationId) stops.push(followLocation(token, locationId));
     return () => stops.forEach((stop) => stop());
   }, [client, token, locationId]);
-}
-
-/** For reactions other than refetching, which `meta.live` on a query already does. */
-export function useLiveEvent(
-  type: LiveEventType,
-  handler: (event: LiveEvent) => void,
-): void {
-  const handle = useEffectEvent(handler);
-  useEffect(
-    () =>
-      lastLiveEvent.subscribe(() => {
-        const event = lastLiveEvent.get();
-        if (event?.type === type) handle(event);
-      }),
-    [type],
-  );
 }
 
 /** For pull to refresh. */

@@ -5,7 +5,7 @@ import type { Shift } from './schemas';
 import { minutesBetween } from './shift-time';
 
 /** Room for a double duty, while a mistyped date is still caught. */
-export const CORRECTED_SHIFT_MAX_HOURS = 48;
+const CORRECTED_SHIFT_MAX_HOURS = 48;
 
 export type Span = Pick<Shift, 'started_at' | 'ended_at'>;
 

@@ -3,10 +3,10 @@ import { id, instant, localDate, pageQuery } from '../shared/schemas';
 import { latitude, longitude } from '../team/schemas';
 
 const clockType = z.enum(['in', 'out']);
-export const shiftState = z.enum(['open', 'closed', 'auto_closed', 'void']);
+const shiftState = z.enum(['open', 'closed', 'auto_closed', 'void']);
 export type ShiftState = z.infer<typeof shiftState>;
 
-export const shiftFlag = z.enum([
+const shiftFlag = z.enum([
   'long_shift',
   'auto_closed',
   'deactivated',

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, toMs, type Instant } from '../shared/time';
 
 export const REMIND_AFTER_MS = 10 * HOUR_MS;
-export const LONG_SHIFT_MS = 12 * HOUR_MS;
+const LONG_SHIFT_MS = 12 * HOUR_MS;
 export const AUTO_CLOSE_MS = 16 * HOUR_MS;
 
 const wholeMinute = (instant: Instant): number =>

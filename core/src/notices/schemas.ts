@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, pageOf } from '../shared/schemas';
 
-export const noticeKind = z.enum([
+const noticeKind = z.enum([
   'task_assigned',
   'task_commented',
   'task_sent_back',

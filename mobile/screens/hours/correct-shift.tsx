@@ -121,7 +121,7 @@ export function CorrectShiftScreen({
         // In a browser it comes from the address, where it may be anything.
         triedAt: Date.parse(at) || undefined,
         reason: why ?? (isOwn ? request?.reason : undefined) ?? '',
-        nextStart: isOwn ? open?.shift.started_at : undefined,
+        openSince: isOwn ? open?.shift.started_at : undefined,
       }}
     />
   );

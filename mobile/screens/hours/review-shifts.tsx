@@ -32,7 +32,7 @@ function RequestItem({ request }: { request: Correction }): ReactElement {
   return (
     <Card testID="review-item" stripe="primary">
       <Stack>
-        <ShiftHeading withPlace about={request} opens={request.shift_id} />
+        <ShiftHeading about={request} opens={request.shift_id} />
         {request.kind !== 'change' && (
           <Row>
             <Pill
@@ -53,7 +53,7 @@ function FlaggedItem({ shift }: { shift: Shift }): ReactElement {
   return (
     <Card testID="review-item" stripe="amber">
       <Stack>
-        <ShiftHeading withPlace about={shift} opens={shift.id} />
+        <ShiftHeading about={shift} opens={shift.id} />
         <Stack gap={SPACE.sm}>
           <ShiftPills shift={shift} />
           <Text variant="strong">

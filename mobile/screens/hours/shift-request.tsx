@@ -20,11 +20,7 @@ export function ShiftRequestScreen({
         {(correction) => (
           <>
             <Card>
-              <ShiftHeading
-                withPlace
-                about={correction}
-                opens={correction.shift_id}
-              />
+              <ShiftHeading about={correction} opens={correction.shift_id} />
             </Card>
             <CorrectionCard correction={correction} />
           </>

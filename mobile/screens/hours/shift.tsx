@@ -58,7 +58,7 @@ function Trail({ shift }: { shift: ShiftTrail }): ReactElement {
     <>
       <Card>
         <Stack>
-          <ShiftHeading withPlace about={shift} />
+          <ShiftHeading about={shift} />
           <Row wrap align="stretch" gap={SPACE.sm} testID="shift-times">
             <FigureTile
               unbroken
