@@ -91,7 +91,9 @@ const schedule = {
 export const taskTemplate = work.extend({
   ...schedule,
   checklist_name: z.string().nullable(),
-  /** Null while paused. */
+  /** Today's task exists, so a change to the schedule starts tomorrow. */
+  made_today: z.boolean(),
+  /** Null while paused, and for a cleaning schedule while food safety is off. */
   next_due_at: instant.nullable(),
 });
 export type TaskTemplate = z.infer<typeof taskTemplate>;

@@ -53,15 +53,16 @@ export function completionBlocker(
 }
 
 /**
- * The first sign-off of a step stands. An untick that waited on a phone does
- * not remove a tick that a colleague made after it.
+ * The first sign-off of a step stands. An untick that waited on a phone removes
+ * neither a colleague's tick that it never saw nor one made after it.
  */
 export function tickChangesStep(
   step: SignOff,
-  tick: { done: boolean; by: string; at: Instant },
+  tick: { done: boolean; by: string; at: Instant; undoes?: string },
 ): boolean {
   if (step.done_at === null) return tick.done;
   if (tick.done) return false;
+  if (tick.undoes !== undefined && tick.undoes !== step.done_by) return false;
   return step.done_by === tick.by || toMs(tick.at) >= toMs(step.done_at);
 }
 

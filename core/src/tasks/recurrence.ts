@@ -73,13 +73,15 @@ export function occurrencesOwed(
   );
 }
 
+/** The deadline of the next task to be made. A day never gets a second one. */
 export function nextDueAt(
   schedule: Schedule,
   zone: string,
   now: Instant,
+  madeToday = false,
 ): string | null {
   const today = localDateOf(now, zone);
-  for (let ahead = 0; ahead <= LONGEST_GAP_DAYS; ahead++) {
+  for (let ahead = madeToday ? 1 : 0; ahead <= LONGEST_GAP_DAYS; ahead++) {
     const date = addDays(today, ahead);
     const [found] = occurrencesBetween(schedule, zone, date, date);
     if (found && toMs(found.due_at) > toMs(now)) return found.due_at;

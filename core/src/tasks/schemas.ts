@@ -26,7 +26,9 @@ import {
 /** What a task and a recurring task have in common, as a request gives it. */
 export const workFields = z.object({
   title: text(TITLE_MAX_LENGTH),
-  description: optionalText(DESCRIPTION_MAX_LENGTH),
+  description: optionalText(DESCRIPTION_MAX_LENGTH)
+    .nullable()
+    .transform((given) => given ?? ''),
   priority: z.enum(PRIORITIES),
   assignee_type: z.enum(ASSIGNEE_TYPES),
   assignee_id: id.nullable(),
@@ -179,6 +181,8 @@ export const stepParams = z.object({ id, step_id: id });
 export const tick = z.object({
   id: id.optional(),
   done: z.boolean(),
+  /** For an untick: whose tick was on screen. Anyone else's then stands. */
+  undoes: id.optional(),
   at,
   attempt: attemptSeen,
 });

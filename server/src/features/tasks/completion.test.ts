@@ -231,6 +231,16 @@ describe('a tick', () => {
     });
   });
 
+  test('is not lost to a colleague who, offline, ticks it too and takes that back', async () => {
+    const task = await addTask(cafe, { checklist_id });
+    await tick(ieva, task, 0, { at: vilnius('2027-02-08 08:30') });
+    await tick(tom, task, 0);
+    await tick(tom, task, 0, { done: false, undoes: tom.id });
+    expect(signers(await reread(task))[0]).toBe(ieva.name);
+    await tick(tom, task, 0, { done: false, undoes: ieva.id });
+    expect(signers(await reread(task))[0]).toBeNull();
+  });
+
   test('is not lost to others made at the same moment', async () => {
     const task = await addTask(cafe, { checklist_id });
     const people = [tom, ieva, manager];

@@ -38,7 +38,7 @@ export async function tickStep(
 
   const { at, received_at } = times;
   const step = found(task.steps.filter(({ id }) => id === step_id));
-  if (!tickChangesStep(step, { done: tick.done, by: user.id, at })) return task;
+  if (!tickChangesStep(step, { ...tick, by: user.id, at })) return task;
   const signOff = tick.done
     ? { done_by: user.id, done_at: at, received_at }
     : UNSIGNED;

@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { outcome } from '../../testing/client';
 import { newCafe, vilnius, type Cafe } from '../../testing/fixtures';
 import {
+  act,
   addChecklist,
   addGroup,
   addTask,
@@ -197,7 +198,6 @@ describe('a recurring task', () => {
       weekdays: [1],
       checklist_id: checklist.id,
       photo_required: true,
-      food_safety: true,
     });
     expect(template.next_due_at).toBe(vilnius('2027-02-08 18:00'));
     await runJobsAt('2027-02-07 23:59');
@@ -210,7 +210,6 @@ describe('a recurring task', () => {
       template_id: template.id,
       due_at: template.next_due_at,
       photo_required: true,
-      food_safety: true,
     });
     expect(texts(task)).toEqual(texts(checklist));
     expect((await live.next('task.updated')).id).toBe(task.id);
@@ -330,4 +329,65 @@ describe('a recurring task', () => {
       day_of_month: null,
     });
   });
+});
+
+test('a null description is an empty one', async () => {
+  const cafe = await newCafe(server);
+  expect((await addTask(cafe, { description: null })).description).toBe('');
+  const { id } = await addTask(cafe, { description: 'Wear gloves' });
+  const edit = async (fields: object) =>
+    (await cafe.manager.patch(`/tasks/${id}`, fields)).description;
+  expect(await edit({ title: 'Fryer' })).toBe('Wear gloves');
+  expect(await edit({ description: null })).toBe('');
+});
+
+test('the next deadline of a recurring task is one that a task will have', async () => {
+  const cafe = await newCafe(server);
+  const { id } = await addTemplate(cafe);
+  const moveTo = (due_time: string) =>
+    cafe.manager.patch(`/task-templates/${id}`, { due_time });
+  expect(await moveTo('20:00')).toMatchObject({
+    made_today: true,
+    next_due_at: vilnius('2027-02-08 18:00'),
+  });
+  await act(
+    cafe.staff,
+    (await listed(cafe.staff, cafe, 'mine'))[0],
+    'complete',
+  );
+  expect((await moveTo('21:00')).next_due_at).toBe(vilnius('2027-02-09 21:00'));
+});
+
+test('cleaning schedules rest while food safety is off, and nothing is made up afterwards', async () => {
+  const cafe = await newCafe(server);
+  const { manager, location } = cafe;
+  const switchTo = (modules: string[]) =>
+    cafe.owner.patch(`/locations/${location.id}`, { modules });
+  const cleaning = { food_safety: true };
+  const open = async () =>
+    (await listed(manager, cafe, 'team&food_safety=true')).map(
+      ({ due_at }) => due_at,
+    );
+  for (const path of ['/tasks', '/task-templates'])
+    expect(
+      outcome(await manager.send('POST', path, templateFields(cafe, cleaning))),
+    ).toBe('422 module_off');
+
+  await switchTo(['haccp']);
+  await addTemplate(cafe, { ...cleaning, due_time: '08:00' });
+  const evening = await addTemplate(cafe, cleaning);
+  await addTemplate(cafe, { due_time: '12:00' });
+  await switchTo([]);
+  await runJobsAt('2027-02-09 00:00');
+  await runJobsAt('2027-02-10 10:00');
+  expect(await open()).toEqual([vilnius('2027-02-08 18:00')]);
+  expect(await deadlines(cafe)).toContain(vilnius('2027-02-10 12:00'));
+  const path = `/task-templates/${evening.id}`;
+  expect((await manager.patch(path, { title: 'Mop' })).next_due_at).toBeNull();
+
+  await switchTo(['haccp']);
+  await runJobsAt('2027-02-10 10:01');
+  expect(await open()).toEqual(
+    ['2027-02-08 18:00', '2027-02-10 18:00'].map(vilnius),
+  );
 });

@@ -1,8 +1,15 @@
-import { localDateOf, toIso } from '@shift-staff/core/shared/time';
+import { isOnHold } from '@shift-staff/core/food-safety/module';
+import {
+  addDays,
+  localDateOf,
+  toIso,
+  toMs,
+} from '@shift-staff/core/shared/time';
 import {
   occurrencesOwed,
   type Occurrence,
 } from '@shift-staff/core/tasks/recurrence';
+import type { Location } from '@shift-staff/core/team/schemas';
 import { and, eq, lt, min } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../platform/database/database';
@@ -68,16 +75,22 @@ async function makeTasks(
 export async function catchUp(
   tx: Db,
   template: TemplateRow,
-  zone: string,
+  location: Pick<Location, 'timezone' | 'modules'>,
   now: number,
 ): Promise<void> {
-  const today = localDateOf(now, zone);
+  const today = localDateOf(now, location.timezone);
   if (!template.active || template.made_through >= today) return;
-  const owed = occurrencesOwed(template, zone, now);
-  if (owed.length > 0) await makeTasks(tx, template, owed, now);
+  const owed = occurrencesOwed(template, location.timezone, now);
+  const isHeld = isOnHold(template, location);
+  if (!isHeld && owed.length > 0) await makeTasks(tx, template, owed, now);
+
+  // On hold, today stays owed until its time, in case the module is back on by then.
+  const staysOwed = isHeld && owed.some(({ due_at }) => toMs(due_at) > now);
+  const made_through = staysOwed ? addDays(today, -1) : today;
+  if (made_through === template.made_through) return;
   await tx
     .update(taskTemplates)
-    .set({ made_through: today })
+    .set({ made_through })
     .where(eq(taskTemplates.id, template.id));
 }
 
@@ -91,7 +104,8 @@ export async function makeRecurringTasks({
   const places = await db
     .select({
       id: locations.id,
-      zone: locations.timezone,
+      timezone: locations.timezone,
+      modules: locations.modules,
       made: min(made_through),
     })
     .from(taskTemplates)
@@ -100,7 +114,7 @@ export async function makeRecurringTasks({
     .groupBy(locations.id);
 
   for (const place of places) {
-    const today = localDateOf(now, place.zone);
+    const today = localDateOf(now, place.timezone);
     if (place.made === null || place.made >= today) continue;
     const isBehind = and(eq(active, true), lt(made_through, today));
     const behind = await db
@@ -115,7 +129,7 @@ export async function makeRecurringTasks({
           .from(taskTemplates)
           .where(eq(id, each.id))
           .for('no key update');
-        if (template) await catchUp(tx, template, place.zone, now);
+        if (template) await catchUp(tx, template, place, now);
       });
   }
 }

@@ -1,4 +1,5 @@
 // The checks that tasks and recurring tasks share.
+import { hasFoodSafety } from '@shift-staff/core/food-safety/module';
 import type { ChecklistStep } from '@shift-staff/core/tasks/planning-schemas';
 import type { WorkFields } from '@shift-staff/core/tasks/schemas';
 import {
@@ -12,8 +13,8 @@ import {
   groups,
   type StoredStep,
 } from '../../platform/database/tables/tasks';
-import { memberships } from '../../platform/database/tables/team';
-import { Refusal } from '../../platform/refusal';
+import { locations, memberships } from '../../platform/database/tables/team';
+import { found, Refusal } from '../../platform/refusal';
 
 type Work = WorkFields & { location_id: string };
 
@@ -85,6 +86,13 @@ async function isAssignable(
   return (await matches) > 0;
 }
 
+async function requireFoodSafety(tx: Db, { location_id }: Work): Promise<void> {
+  const location = found(
+    await tx.select().from(locations).where(eq(locations.id, location_id)),
+  );
+  if (!hasFoodSafety(location)) throw new Refusal('module_off');
+}
+
 /** Checks only what differs from `before`, so work left with nobody can still be edited. */
 export async function requireValidWork(
   tx: Db,
@@ -94,6 +102,8 @@ export async function requireValidWork(
   const keepsAssignee = before && isSameAssignment(work, before);
   if (!keepsAssignee && !(await isAssignable(tx, work)))
     throw new Refusal('assignee_invalid');
+  if (work.food_safety && !before?.food_safety)
+    await requireFoodSafety(tx, work);
   if (work.checklist_id === before?.checklist_id) return;
   if ((await checklistOf(tx, work))?.deleted_at)
     throw new Refusal('checklist_invalid');
