@@ -50,8 +50,9 @@ test('9 °C in a 0–5 fridge needs a note; an open app is told at once, and a c
   const watching = await open(manager);
   await expect(button(watching, 'Clock in')).toBeVisible();
 
-  const phone = await open(staff, { path: 'more' });
-  await button(phone, /^Food safety/).click();
+  const phone = await open(staff);
+  await expect(shown(phone, '1 temperature is not logged today')).toBeVisible();
+  await button(phone, 'Log now').click();
   await log(phone, 'Milk fridge', '9');
   await expect(shown(phone, 'Say what you did about it.')).toBeVisible();
   await expectAccessible(phone);
@@ -137,7 +138,7 @@ test('work done offline keeps its time, and a narrowed range asks for a note ins
   server.clock.set(vilnius('2027-02-08 11:40'));
   await phone.context().setOffline(false);
   await expect(phone.getByTestId('safety-check')).toContainText(
-    /Today 09:0\d.*Received: Today 11:4\d/s,
+    /Today 09:0\d.*Received today 11:4\d/s,
   );
   expect(
     await manager.all(`/safety-checks?location=${location.id}`),
@@ -160,7 +161,7 @@ test('work done offline keeps its time, and a narrowed range asks for a note ins
   ]);
 });
 
-test('a manager retires equipment, and the owner switches the module off everywhere', async ({
+test('the owner schedules cleaning, clears the days missed, retires equipment and switches the module off', async ({
   server,
   open,
 }) => {
@@ -175,6 +176,25 @@ test('a manager retires equipment, and the owner switches the module off everywh
   await expect(button(phone, /^Food safety/)).toBeVisible();
 
   const page = await open(owner, { path: 'food-safety', location });
+  await page.getByRole('radio', { name: 'Cleaning' }).click();
+  await button(page, 'Add cleaning schedule').click();
+  await field(page, 'Title').fill('Mop the floor');
+  await page.getByLabel('Due time').fill('21:00');
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Next due: today 21:00')).toHaveCount(1);
+  await expect(button(page, 'Pause: Mop the floor')).toBeVisible();
+
+  server.clock.set(vilnius('2027-02-10 09:00'));
+  await server.runJobs();
+  await page.goto('/app/tasks');
+  await button(page, 'Clear…').click();
+  await expect(shown(page, 'Cancel 2 missed tasks?')).toBeVisible();
+  await field(page, 'Reason').fill('Closed for repairs');
+  await button(page, 'Cancel tasks').click();
+  await expect(button(page, /^Mop the floor/)).toHaveCount(1);
+
+  await page.goto('/app/food-safety');
+  await expect(unit(page, 'Milk fridge')).toContainText('Not logged today');
   await unit(page, 'Milk fridge').click();
   await button(page, 'Edit equipment').click();
   await button(page, 'Retire').click();
@@ -197,4 +217,6 @@ test('a manager retires equipment, and the owner switches the module off everywh
       (each: any) => each.location.modules,
     ),
   ).toEqual([[], []]);
+  await page.goto('/app/checklists?pane=recurring');
+  await expect(shown(page, 'Food safety is off')).toBeVisible();
 });

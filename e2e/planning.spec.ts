@@ -116,6 +116,12 @@ test('a manager makes a group, a checklist and a weekly task that appears on Mon
   await button(page, 'Delete recurring task').click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(shown(page, 'No recurring tasks yet')).toBeVisible();
+
+  await radio(page, 'Templates').click();
+  await button(page, /^Fryer/).click();
+  await button(page, 'Delete checklist').click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(shown(page, 'No checklists yet')).toBeVisible();
 });
 
 test('a task is due on the location’s clock, survives a lost reply as one, and can be reassigned', async ({

@@ -304,6 +304,20 @@ test('unsent work meets a lost photo, a refused file and a quicker colleague', a
 
   await button(page, 'Back').click();
   await button(page, /Close the bar/).click();
+  const lid = step(page, 'Polish the lid');
+  await link.lose();
+  await tick(cafe.manager, shared, 2, { at: vilnius('2027-02-08 08:00') });
+  await lid.click();
+  await expect(lid).toBeChecked();
+  await lid.click();
+  await expect(lid).not.toBeChecked();
+  await link.regain(page);
+  await expect(lid).toContainText('Greta Mockutė');
+  await lid.click();
+  await expect(page.getByRole('dialog')).toContainText('Greta Mockutė ticked');
+  await button(page, 'Untick').click();
+  await expect(lid).toHaveText(/Optional$/);
+
   await link.lose();
   await step(page, 'Drain the oil').click();
   await step(page, 'Scrub the baskets').click();
@@ -315,10 +329,11 @@ test('unsent work meets a lost photo, a refused file and a quicker colleague', a
     shown(page, 'Greta Mockutė completed this task first'),
   ).toHaveCount(1);
   await expect(shown(page, /Done by Greta Mockutė/)).toBeVisible();
-  await page.getByRole('button', { name: 'OK', exact: true }).click();
   await button(page, 'Back').click();
-  await expect(shown(page, 'Nothing more is due today.')).toBeVisible();
-  await expect(shown(page, 'Some work was not sent')).toBeHidden();
+  await expect(shown(page, 'Nothing more is due from you')).toBeVisible();
+  await button(page, /A task changed before your work arrived/).click();
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
 });
 
 test('a denied camera says how to allow it', async ({ server, open }) => {

@@ -1,3 +1,4 @@
+import { hasFoodSafety } from '@shift-staff/core/food-safety/module';
 import type {
   Equipment,
   Reading,
@@ -15,6 +16,8 @@ import {
 } from '@/services/foodSafety';
 import type { Item } from '@/services/outbox/entries';
 import type { QueryTraits } from '@/services/queryCache';
+import { useFormat } from './useFormat';
+import { useOnTheMinute } from './useNow';
 import { useOutboxItems } from './useOutbox';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
@@ -25,7 +28,7 @@ export type ShownReading = Reading & { queued?: Item<'reading'> };
 export type ShownCheck = SafetyCheck & { queued?: Item<'safety_check'> };
 
 export function useFoodSafetyIsOn(): boolean {
-  return useWorkplace().location.modules.includes('haccp');
+  return hasFoodSafety(useWorkplace().location);
 }
 
 export function useEquipment(): UseQueryResult<Equipment[]> {
@@ -51,7 +54,7 @@ function merged<Entry extends { id: string }>(
 }
 
 /** Draws the person's unsent readings of some equipment over those from the server. */
-export function useShowReadings(): (
+function useShowReadings(): (
   unit: Equipment,
   stored: Reading[],
 ) => ShownReading[] {
@@ -71,6 +74,24 @@ export function useShowReadings(): (
         received_at: queued.at,
       }));
     return merged(waiting, stored, ({ at }) => at);
+  };
+}
+
+export interface EquipmentStatus {
+  /** The server's last reading and the person's unsent ones, newest first. */
+  readings: ShownReading[];
+  /** In use, with no reading today. */
+  isDue: boolean;
+}
+
+export function useEquipmentStatus(): (unit: Equipment) => EquipmentStatus {
+  const show = useShowReadings();
+  const { dateOf } = useFormat();
+  const today = useOnTheMinute(dateOf);
+  return (unit) => {
+    const readings = show(unit, unit.last_reading ? [unit.last_reading] : []);
+    const isLogged = readings.some(({ at }) => dateOf(at) >= today);
+    return { readings, isDue: !unit.retired_at && !isLogged };
   };
 }
 

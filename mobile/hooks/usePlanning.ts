@@ -22,7 +22,7 @@ function usePlanningList<Item>(
   return useQuery({
     queryKey: [name, location.id],
     queryFn: () => fetchAll(location.id),
-    meta: { live: ['planning.updated', 'team.updated'] },
+    meta: { live: ['planning.updated', 'team.updated', 'access.updated'] },
   });
 }
 

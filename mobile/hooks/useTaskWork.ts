@@ -4,7 +4,9 @@ import {
 } from '@shift-staff/core/tasks/progress';
 import type { TaskStep } from '@shift-staff/core/tasks/schemas';
 import { useEffect, useMemo } from 'react';
-import { showError } from '@/contexts/feedback';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/contexts/AccountContext';
+import { askToConfirm, showError } from '@/contexts/feedback';
 import { buzz } from '@/services/haptics';
 import { newId } from '@/services/ids';
 import { dropKeptFile } from '@/services/keptFiles';
@@ -25,11 +27,19 @@ export interface TaskWork {
   complete: () => void;
 }
 
-/** A photo is no use once its task is finished or has been sent back. */
-function useDroppingOfNeedlessPhotos({ items, draft }: ShownTask): void {
+/**
+ * A photo is no use once its task is finished or has been sent back. One for a
+ * later attempt only means that this copy of the task is old.
+ */
+function useDroppingOfNeedlessPhotos({
+  items,
+  draft,
+  attempt,
+}: ShownTask): void {
   const { queue } = useOutbox();
   const needless = items.find(
-    (item) => item.kind === 'photo' && item !== draft,
+    (item) =>
+      item.kind === 'photo' && item !== draft && item.attempt <= attempt,
   );
   useEffect(() => {
     if (needless) queue.discard([needless.id]).catch(showError);
@@ -38,6 +48,8 @@ function useDroppingOfNeedlessPhotos({ items, draft }: ShownTask): void {
 
 /** What a person does to a task. All of it goes through the outbox. */
 export function useTaskWork(task: ShownTask): TaskWork {
+  const { t } = useTranslation();
+  const { user } = useMe();
   const enqueue = useEnqueue();
   const { id: task_id, location_id, title, attempt, draft } = task;
   const about = { task_id, location_id, title };
@@ -53,19 +65,41 @@ export function useTaskWork(task: ShownTask): TaskWork {
   const photo = uri ? taken : null;
   useDroppingOfNeedlessPhotos(task);
 
+  /** A colleague's sign-off cannot be put back, so one slip of a thumb must not erase it. */
+  const mayUntick = ({
+    text,
+    done_by,
+    done_by_name,
+  }: TaskStep): boolean | Promise<boolean> =>
+    done_by === user.id ||
+    askToConfirm({
+      title: t('tasks.steps.untickTitle'),
+      message: t('tasks.steps.untickMessage', {
+        name: done_by_name,
+        step: text,
+      }),
+      confirmLabel: t('tasks.steps.untick'),
+      destructive: true,
+    });
+
+  async function tick(step: TaskStep, done: boolean): Promise<void> {
+    if (!done && !(await mayUntick(step))) return;
+    await enqueue({
+      kind: 'tick',
+      ...about,
+      attempt,
+      step_id: step.id,
+      step: step.text,
+      done,
+      undoes: step.done_by ?? undefined,
+    });
+  }
+
   return {
     photoUri: uri ?? undefined,
     photoIsLost: taken !== null && uri === null,
     blocker: completionBlocker(task, photo !== null),
-    tick: ({ id: step_id, text: step }, done) =>
-      void enqueue({
-        kind: 'tick',
-        ...about,
-        attempt,
-        step_id,
-        step,
-        done,
-      }).catch(showError),
+    tick: (step, done) => void tick(step, done).catch(showError),
     comment: (body) => enqueue({ kind: 'comment', ...about, body }),
     async attachPhoto(cameraUri) {
       const kept = await keepPhoto(cameraUri);

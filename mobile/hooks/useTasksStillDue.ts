@@ -1,6 +1,12 @@
-import { endOfDay, startOfDay, toMs } from '@shift-staff/core/shared/time';
+import {
+  endOfDay,
+  MINUTE_MS,
+  startOfDay,
+  toMs,
+} from '@shift-staff/core/shared/time';
 import { isUnfinished } from '@shift-staff/core/tasks/progress';
 import type { Task } from '@shift-staff/core/tasks/schemas';
+import { useEffect } from 'react';
 import { useMe } from '@/contexts/AccountContext';
 import { tasksOf } from '@/services/taskCache';
 import { useFormat } from './useFormat';
@@ -11,12 +17,23 @@ export type DaysWork = Record<'overdue' | 'dueToday' | 'checklists', Task[]>;
 
 /** Sorted by the date here and now, since offline the agenda may be yesterday's. */
 export function useDaysWork(locationId: string): DaysWork {
-  const { data } = useAgenda(locationId);
+  const { data, refetch } = useAgenda(locationId);
   const { zone, dateOf } = useFormat(
     useMe().memberships.find(({ location_id }) => location_id === locationId)
       ?.location.timezone,
   );
   const today = useOnTheMinute(dateOf);
+
+  // No event marks midnight, and an app left open would miss the new day's tasks.
+  const isOld = data !== undefined && data.date < today;
+  useEffect(() => {
+    if (!isOld) return;
+    const catchUp = (): void => void refetch({ cancelRefetch: false });
+    catchUp();
+    const timer = setInterval(catchUp, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [isOld, refetch]);
+
   const tasks = (data ? tasksOf(data) : []).filter(({ state }) =>
     isUnfinished(state),
   );

@@ -1,6 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { TASK_FILTERS } from '@shift-staff/core/tasks/choices';
-import { isUnfinished, stateAt } from '@shift-staff/core/tasks/progress';
+import {
+  isMissedRoutine,
+  isUnfinished,
+  stateAt,
+} from '@shift-staff/core/tasks/progress';
 import type { Task } from '@shift-staff/core/tasks/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +17,7 @@ import {
   Screen,
 } from '@/components/kit';
 import { LocationSwitcher } from '@/components/shell/LocationSwitcher';
+import { MissedNote } from '@/components/tasks/MissedNote';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -24,11 +29,18 @@ import { serverNow } from '@/services/serverClock';
 import { tasksOf } from '@/services/taskCache';
 import type { ListFilter } from '@/services/tasks';
 
-function FilteredTasks({ filter }: { filter: ListFilter }): ReactElement {
+interface Props {
+  filter: ListFilter;
+  /** For managers. */
+  add?: { label: string; onPress: () => void };
+}
+
+function FilteredTasks({ filter, add }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const query = useTaskList(filter);
-  const agenda = useAgenda(useWorkplace().location.id).data;
+  const { location, isManager } = useWorkplace();
+  const agenda = useAgenda(location.id).data;
   // Redraws each minute, as tasks become overdue.
   useNow();
   const now = serverNow();
@@ -42,6 +54,18 @@ function FilteredTasks({ filter }: { filter: ListFilter }): ReactElement {
   const isUnderOverdue = (task: Task): boolean =>
     filter !== 'overdue' && stateAt(task, now) === 'overdue';
 
+  const today = format.today();
+  const missed = tasks.filter((task) =>
+    isMissedRoutine(task, today, format.zone),
+  );
+  const isOversight = isManager && (filter === 'team' || filter === 'overdue');
+
+  function notes(): ReactElement | null {
+    if (filter === 'nobody_to_do' && tasks.length > 0)
+      return <Note message={t('tasks.nobody.listed')} />;
+    return isOversight && missed.length > 1 ? <MissedNote /> : null;
+  }
+
   return (
     <List
       query={query}
@@ -54,14 +78,15 @@ function FilteredTasks({ filter }: { filter: ListFilter }): ReactElement {
       renderItem={(task) => (
         <TaskCard task={task} underDay={!isUnderOverdue(task)} />
       )}
-      header={
-        filter === 'nobody_to_do' &&
-        tasks.length > 0 && <Note message={t('tasks.nobody.listed')} />
-      }
+      header={notes()}
       empty={{
         icon: 'check-square',
         title: t(`tasks.empty.${filter}.title`),
         message: t(`tasks.empty.${filter}.message`),
+        action:
+          add && filter === 'team'
+            ? { ...add, label: t('tasks.empty.team.add') }
+            : undefined,
       }}
     />
   );
@@ -81,20 +106,15 @@ export function TasksScreen({
     allowed.find((each) => each === route.params?.filter) ??
     (isManager ? 'team' : 'mine');
 
+  const add = isManager
+    ? { label: t('tasks.newTask'), onPress: () => navigate('TaskForm') }
+    : undefined;
+
   const header = (
     <ListHeader
       title={t('tasks.title')}
       subtitle={<LocationSwitcher />}
-      action={
-        isManager && (
-          <IconButton
-            filled
-            icon="plus"
-            label={t('tasks.newTask')}
-            onPress={() => navigate('TaskForm')}
-          />
-        )
-      }
+      action={add && <IconButton filled icon="plus" {...add} />}
     >
       <Chips<ListFilter>
         label={t('tasks.filter.label')}
@@ -109,7 +129,11 @@ export function TasksScreen({
   );
   return (
     <Screen header={header} scroll={false}>
-      <FilteredTasks key={`${location.id}/${filter}`} filter={filter} />
+      <FilteredTasks
+        key={`${location.id}/${filter}`}
+        filter={filter}
+        add={add}
+      />
     </Screen>
   );
 }

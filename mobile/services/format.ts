@@ -29,6 +29,8 @@ export interface Formats {
   dayTime: (instant: Instant) => string;
   /** 18:00 today, and as `dayTime` on other days */
   when: (instant: Instant) => string;
+  /** As `when`, for the middle of a sentence: yesterday 18:00 */
+  inSentence: (instant: Instant) => string;
   /** 3 h 12 min */
   duration: (minutes: number) => string;
   /** −18.5 or −18,5 */
@@ -58,6 +60,9 @@ function spell(
 
 const capitalised = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
+
+export const uncapitalised = (text: string): string =>
+  text.charAt(0).toLowerCase() + text.slice(1);
 
 export function createFormats(language: Language, zone: string): Formats {
   const t = i18n.getFixedT(language);
@@ -103,6 +108,7 @@ export function createFormats(language: Language, zone: string): Formats {
       formats.dateOf(instant) === today()
         ? formats.time(instant)
         : formats.dayTime(instant),
+    inSentence: (instant) => uncapitalised(formats.when(instant)),
     duration(total) {
       const hours = t('common.hours', { value: Math.floor(total / 60) });
       const minutes = t('common.minutes', { value: total % 60 });

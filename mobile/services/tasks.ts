@@ -7,7 +7,7 @@ import type {
   TaskDetail,
   TaskListQuery,
 } from '@shift-staff/core/tasks/schemas';
-import { api } from './api';
+import { api, getAll } from './api';
 
 export type ListFilter = TaskListQuery['filter'];
 
@@ -17,6 +17,13 @@ export function fetchAgenda(location: string): Promise<Agenda> {
 
 export function fetchTasks(query: Partial<TaskListQuery>): Promise<Page<Task>> {
   return api.get('/tasks', query);
+}
+
+export function fetchOverdueUntil(
+  location: string,
+  to: string,
+): Promise<Task[]> {
+  return getAll('/tasks', { location, filter: 'overdue', to });
 }
 
 export function fetchTask(id: string): Promise<TaskDetail> {

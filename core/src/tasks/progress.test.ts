@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { TASK_STATES } from './choices';
 import {
   completionBlocker,
+  isMissedRoutine,
   predatesSendBack,
   stateAt,
   tickChangesStep,
@@ -84,4 +85,21 @@ it.each([
   expect(predatesSendBack({ attempt: 2, sent_back_at: NOON }, act)).toBe(
     predates,
   );
+});
+
+it.each([
+  [{}, true],
+  [{ due_at: '2027-02-07T22:00:00Z' }, false],
+  [{ template_id: null }, false],
+  [{ attempt: 2 }, false],
+  [{ state: 'done' }, false],
+] as const)("last night's routine with %o was missed: %s", (fields, missed) => {
+  const task = {
+    state: 'overdue',
+    template_id: 'closing',
+    attempt: 1,
+    due_at: '2027-02-07T21:59:00Z',
+    ...fields,
+  } as const;
+  expect(isMissedRoutine(task, '2027-02-08', 'Europe/Vilnius')).toBe(missed);
 });

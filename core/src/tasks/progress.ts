@@ -1,4 +1,4 @@
-import { toMs, type Instant } from '../shared/time';
+import { localDateOf, toMs, type Instant } from '../shared/time';
 import type { TaskState } from './choices';
 
 interface SignOff {
@@ -26,6 +26,25 @@ export function stateAt(
 ): TaskState {
   if (!isUnfinished(task.state)) return task.state;
   return isLate(task.due_at, now) ? 'overdue' : 'open';
+}
+
+/** An earlier day's recurring task that nobody completed. One that was sent back is still wanted. */
+export function isMissedRoutine(
+  task: {
+    state: TaskState;
+    template_id: string | null;
+    attempt: number;
+    due_at: string;
+  },
+  today: string,
+  zone: string,
+): boolean {
+  return (
+    task.template_id !== null &&
+    task.attempt === 1 &&
+    isUnfinished(task.state) &&
+    localDateOf(task.due_at, zone) < today
+  );
 }
 
 export function missingSteps<Step extends StepProgress>(

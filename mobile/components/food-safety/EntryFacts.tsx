@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact, Row } from '@/components/kit';
 import { useFormat } from '@/hooks/useFormat';
+import { uncapitalised } from '@/services/format';
 import { SPACE } from '@/theme';
 
 interface Props {
@@ -22,7 +23,9 @@ export function EntryFacts({ by, at, receivedAt }: Props): ReactElement {
       {wasSentLate(at, receivedAt) && (
         <Fact
           icon="upload-cloud"
-          label={t('foodSafety.received', { time: format.dayTime(receivedAt) })}
+          label={t('foodSafety.received', {
+            time: uncapitalised(format.dayTime(receivedAt)),
+          })}
         />
       )}
     </Row>

@@ -8,36 +8,36 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDegrees } from '@/hooks/useDegrees';
 import {
   useEquipment,
-  useShowReadings,
+  useEquipmentStatus,
   type ShownReading,
 } from '@/hooks/useFoodSafety';
 import { SPACE, type ColorName } from '@/theme';
 import { EntryFacts } from './EntryFacts';
 import { EquipmentSheet } from './EquipmentSheet';
 
+/** Green vouches for the unit now, which an earlier day's reading cannot. */
 function stripeOf(
   { retired_at }: Equipment,
   last: ShownReading | undefined,
+  isDue: boolean,
 ): ColorName {
   if (retired_at || !last) return 'grey';
-  return last.out_of_range ? 'red' : 'green';
+  if (last.out_of_range) return 'red';
+  return isDue ? 'amber' : 'green';
 }
 
 function EquipmentCard({ unit }: { unit: Equipment }): ReactElement {
   const { t } = useTranslation();
   const degrees = useDegrees();
   const navigation = useAppNavigation();
-  const readings = useShowReadings()(
-    unit,
-    unit.last_reading ? [unit.last_reading] : [],
-  );
+  const { readings, isDue } = useEquipmentStatus()(unit);
   const [last] = readings;
   const status = (readings.find(({ queued }) => queued?.refusal) ?? last)
     ?.queued?.status;
   return (
     <Card
       testID="equipment"
-      stripe={stripeOf(unit, last)}
+      stripe={stripeOf(unit, last, isDue)}
       onPress={() => navigation.navigate('Equipment', { id: unit.id })}
     >
       <Row align="flex-start">
@@ -63,13 +63,20 @@ function EquipmentCard({ unit }: { unit: Equipment }): ReactElement {
       ) : (
         <Text variant="caption">{t('foodSafety.noReadings')}</Text>
       )}
-      {(last?.out_of_range || status) && (
+      {(last?.out_of_range || isDue || status) && (
         <Row wrap gap={SPACE.sm}>
           {last?.out_of_range && (
             <Pill
               tone="danger"
               icon="alert-triangle"
               label={t('foodSafety.outOfRange')}
+            />
+          )}
+          {isDue && (
+            <Pill
+              tone="warning"
+              icon="clock"
+              label={t('foodSafety.notToday')}
             />
           )}
           <StatusPill status={status} />

@@ -18,11 +18,15 @@ interface Props {
 export function RefusalNote({ items, remedy }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { retry, discard, dismiss } = useRefusalActions();
-  const refusal = items[0]?.refusal;
-  if (!refusal) return null;
+  const [first] = items;
+  if (!first?.refusal) return null;
+  const { refusal } = first;
   const ids = items.map(({ id }) => id);
   const { code, status, details } = refusal;
-  const message = errorText(new ApiError(code, status, details));
+  const message =
+    code === 'forbidden' && 'task_id' in first
+      ? t('outbox.notYours')
+      : errorText(new ApiError(code, status, details));
 
   if (isOvertaken(refusal))
     return (

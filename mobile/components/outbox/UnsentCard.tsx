@@ -4,15 +4,21 @@ import { Button, Card, Row, Stack, Text } from '@/components/kit';
 import { useMe } from '@/contexts/AccountContext';
 import { useSwitchLocation } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDegrees } from '@/hooks/useDegrees';
 import { useFormat } from '@/hooks/useFormat';
 import { useRefusalActions } from '@/hooks/useRefusalActions';
-import { needsRetake, type Group, type Item } from '@/services/outbox/entries';
+import {
+  isOvertaken,
+  needsRetake,
+  type Group,
+  type Item,
+} from '@/services/outbox/entries';
 import { RefusalNote } from './RefusalNote';
 import { StatusPill } from './StatusPill';
 
 function useDescription(): (item: Item) => string {
   const { t } = useTranslation();
-  const { number } = useFormat();
+  const degrees = useDegrees();
   return (item) => {
     switch (item.kind) {
       case 'tick':
@@ -29,7 +35,9 @@ function useDescription(): (item: Item) => string {
             : 'outbox.kinds.completion',
         );
       case 'reading':
-        return t('outbox.kinds.reading', { value: number(item.value_c) });
+        return t('outbox.kinds.reading', {
+          value: degrees.value(item.value_c),
+        });
       case 'safety_check':
         return t('outbox.kinds.safetyCheck');
     }
@@ -56,8 +64,9 @@ export function UnsentCard({ items }: { items: Group }): ReactElement {
     else navigate('FoodSafety');
   }
 
+  const refusedStripe = isOvertaken(first.refusal) ? 'grey' : 'red';
   return (
-    <Card stripe={first.refusal ? 'red' : 'amber'}>
+    <Card stripe={first.refusal ? refusedStripe : 'amber'}>
       <Row align="flex-start">
         <Stack grow gap={2}>
           <Text variant="strong">{first.title}</Text>

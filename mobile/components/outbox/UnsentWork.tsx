@@ -3,30 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components/kit';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOutboxContents } from '@/hooks/useOutbox';
-import { isUnsent } from '@/services/outbox/entries';
+import { isStillToSend, isUnsent } from '@/services/outbox/entries';
+import type { Contents } from '@/services/outbox/queue';
 
-/** Home's count of what the server does not have yet. */
+const STRIPES = {
+  attention: 'red',
+  waiting: 'amber',
+  overtaken: 'primary',
+} as const;
+
+function mostPressing({
+  items,
+  newer,
+  damaged,
+}: Contents): keyof typeof STRIPES | null {
+  const toSend = items.filter(isStillToSend);
+  const isUnreadable = newer.length + damaged.length > 0;
+  if (isUnreadable || toSend.some(({ refusal }) => refusal)) return 'attention';
+  if (toSend.length > 0) return 'waiting';
+  return items.some(isUnsent) ? 'overtaken' : null;
+}
+
+/** Home's word on what the server does not have yet. */
 export function UnsentWork(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { items, newer, damaged } = useOutboxContents();
-  const count = items.filter(isUnsent).length;
-  const needsAttention =
-    items.some(({ refusal }) => refusal) || newer.length + damaged.length > 0;
-  if (count === 0 && !needsAttention) return null;
+  const contents = useOutboxContents();
+  const state = mostPressing(contents);
+  if (!state) return null;
+  const count = contents.items.filter(isStillToSend).length;
   return (
     <Card
-      stripe={needsAttention ? 'red' : 'amber'}
+      stripe={STRIPES[state]}
       onPress={() => navigation.navigate('UnsentWork')}
     >
-      <Text variant="strong">
-        {needsAttention
-          ? t('outbox.attention')
-          : t('outbox.waiting', { count })}
-      </Text>
-      <Text variant="caption">
-        {t(needsAttention ? 'outbox.attentionHint' : 'outbox.waitingHint')}
-      </Text>
+      <Text variant="strong">{t(`outbox.${state}`, { count })}</Text>
+      <Text variant="caption">{t(`outbox.${state}Hint`)}</Text>
     </Card>
   );
 }

@@ -1,9 +1,5 @@
-import { instantAt, toMs } from '@shift-staff/core/shared/time';
 import { RECURRENCE_RULES } from '@shift-staff/core/tasks/choices';
-import {
-  isCompleteSchedule,
-  nextDueAt,
-} from '@shift-staff/core/tasks/recurrence';
+import type { TaskTemplate } from '@shift-staff/core/tasks/planning-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +8,6 @@ import {
   DateField,
   Fact,
   MultiChips,
-  Note,
   Row,
   Select,
   Stack,
@@ -20,57 +15,22 @@ import {
   TimeField,
 } from '@/components/kit';
 import { useFormat } from '@/hooks/useFormat';
-import { useNow } from '@/hooks/useNow';
 import type { TaskForm } from '@/hooks/useTaskForm';
-import {
-  scheduleOf,
-  type Repeat,
-  type TaskValues,
-} from '@/services/taskValues';
+import type { Repeat } from '@/services/taskValues';
 import { phoneZone } from '@/services/timeZones';
 import { SPACE } from '@/theme';
+import { Outlook } from './Outlook';
 
 const upTo = (last: number): number[] =>
   Array.from({ length: last }, (_, index) => index + 1);
 const SHORTEST_MONTH_DAYS = 28;
 
-/** What the chosen deadline or schedule will lead to. */
-function Outlook({
-  values,
-  isPaused,
-}: {
-  values: TaskValues;
-  isPaused: boolean;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const now = useNow();
-  const { repeat, date, time } = values;
-  if (!time) return null;
-  if (repeat === 'once') {
-    const hasPassed = date && toMs(instantAt(date, time, format.zone)) < now;
-    return hasPassed ? (
-      <Note tone="warning" message={t('planning.hasPassed')} />
-    ) : null;
-  }
-  if (isPaused) return <Note icon="pause" message={t('planning.pausedNote')} />;
-  const schedule = scheduleOf(repeat, values);
-  const next =
-    isCompleteSchedule(schedule) && nextDueAt(schedule, format.zone, now);
-  return next ? (
-    <Note
-      icon="repeat"
-      message={t('planning.next', { when: format.dayTime(next) })}
-    />
-  ) : null;
-}
-
 export function DeadlineFields({
   form,
-  isPaused,
+  template,
 }: {
   form: TaskForm;
-  isPaused: boolean;
+  template?: TaskTemplate;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -151,7 +111,7 @@ export function DeadlineFields({
       {phoneZone() !== format.zone && (
         <Fact icon="globe" label={t('planning.zone', { zone: format.zone })} />
       )}
-      <Outlook values={values} isPaused={isPaused} />
+      <Outlook values={values} template={template} />
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { isOnHold } from '@shift-staff/core/food-safety/module';
 import type { TaskTemplate } from '@shift-staff/core/tasks/planning-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +14,13 @@ import {
   Text,
   Touch,
 } from '@/components/kit';
+import { ASSIGNEE_ICONS } from '@/components/tasks/looks';
+import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormat } from '@/hooks/useFormat';
 import { PLANNING_EVENTS } from '@/hooks/usePlanning';
 import { useWrite } from '@/hooks/useWrite';
+import { uncapitalised } from '@/services/format';
 import { templateStore } from '@/services/planning';
 import { SPACE } from '@/theme';
 
@@ -29,6 +33,7 @@ export function RecurringCard({
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, title, active, nobody_to_do, next_due_at } = template;
+  const onHold = isOnHold(template, useWorkplace().location);
   const pausing = useWrite({
     send: () => templateStore.change(id, { active: !active }),
     causes: PLANNING_EVENTS,
@@ -41,7 +46,10 @@ export function RecurringCard({
   const action = t(active ? 'planning.pause' : 'planning.resume');
   const activeStripe = nobody_to_do ? 'amber' : 'primary';
   return (
-    <Card stripe={active ? activeStripe : 'grey'} style={styles.card}>
+    <Card
+      stripe={active && !onHold ? activeStripe : 'grey'}
+      style={styles.card}
+    >
       <Touch
         onPress={() => navigation.navigate('TaskForm', { template_id: id })}
       >
@@ -51,14 +59,14 @@ export function RecurringCard({
             <Row wrap style={styles.facts}>
               <Fact icon="repeat" label={schedule} />
               <Fact
-                icon={template.assignee_type === 'person' ? 'user' : 'users'}
+                icon={ASSIGNEE_ICONS[template.assignee_type]}
                 label={template.assignee_name ?? t('planning.assignee.team')}
               />
               {template.checklist_name && (
                 <Fact icon="list" label={template.checklist_name} />
               )}
               {template.photo_required && (
-                <Fact icon="camera" label={t('planning.photo')} />
+                <Fact icon="camera" label={t('tasks.photo')} />
               )}
             </Row>
           </Stack>
@@ -68,12 +76,19 @@ export function RecurringCard({
       <Row>
         <Row grow wrap gap={SPACE.xs}>
           {!active && <Pill label={t('planning.paused')} />}
+          {onHold && <Pill label={t('planning.onHold')} />}
           {nobody_to_do && (
-            <Pill tone="warning" icon="user-x" label={t('planning.nobody')} />
+            <Pill
+              tone="warning"
+              icon="user-x"
+              label={t('tasks.state.nobody')}
+            />
           )}
           {next_due_at && !nobody_to_do && (
             <Text variant="caption">
-              {t('planning.next', { when: format.dayTime(next_due_at) })}
+              {t('planning.next', {
+                when: uncapitalised(format.dayTime(next_due_at)),
+              })}
             </Text>
           )}
         </Row>

@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Touch } from '@/components/kit';
 import { RADIUS, themed } from '@/theme';
 import { PhotoViewer, type PhotoProps } from './PhotoViewer';
 import { Picture } from './Picture';
+
+/** On a laptop, who did it and when must still fit under the photo. */
+const TALLEST = 280;
 
 /** A photo that opens at full size. */
 export function ProofPhoto({
@@ -13,13 +17,14 @@ export function ProofPhoto({
   const styles = useStyles();
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const height = Math.min((useWindowDimensions().width * 2) / 3, TALLEST);
   const { title, mediaKey, localUri } = photo;
   return (
     <>
       <Touch
         aria-label={t('tasks.proof.open', { title })}
         onPress={() => setOpen(true)}
-        style={[styles.frame, thumbnail ? styles.thumbnail : styles.wide]}
+        style={[styles.frame, thumbnail ? styles.thumbnail : { height }]}
       >
         <Picture
           mediaKey={mediaKey}
@@ -37,5 +42,4 @@ export function ProofPhoto({
 const useStyles = themed((colors) => ({
   frame: { backgroundColor: colors.inset, overflow: 'hidden' },
   thumbnail: { width: 76, height: 76, borderRadius: RADIUS.small },
-  wide: { width: '100%', aspectRatio: 4 / 3 },
 }));

@@ -5,10 +5,15 @@ import { useTaskWords, type Completed } from '@/hooks/useTaskWords';
 interface Props {
   completion: Completed;
   small?: boolean;
+  underDay?: boolean;
 }
 
 /** Who completed a task and when, on time or late, clocked in or not. */
-export function CompletionText({ completion, small }: Props): ReactElement {
+export function CompletionText({
+  completion,
+  small,
+  underDay,
+}: Props): ReactElement {
   const words = useTaskWords();
   const needsLook = completion.late || completion.clocked_in === false;
   return (
@@ -17,7 +22,7 @@ export function CompletionText({ completion, small }: Props): ReactElement {
         variant={small ? 'caption' : 'strong'}
         color={small ? 'body' : 'text'}
       >
-        {words.doneBy(completion)}
+        {words.doneBy(completion, underDay)}
       </Text>
       <Text
         variant={small ? 'caption' : 'secondary'}

@@ -9,7 +9,13 @@ import { SPACE } from '@/theme';
 import { CompletionText } from './CompletionText';
 
 /** The photo opens at full size and the rest opens the task, so they are two controls. */
-export function DoneCard({ task }: { task: Task }): ReactElement {
+export function DoneCard({
+  task,
+  underDay,
+}: {
+  task: Task;
+  underDay?: boolean;
+}): ReactElement {
   const navigation = useAppNavigation();
   const words = useTaskWords();
   return (
@@ -29,7 +35,7 @@ export function DoneCard({ task }: { task: Task }): ReactElement {
         >
           <Stack grow gap={2}>
             <Text variant="strong">{task.title}</Text>
-            <CompletionText completion={task} small />
+            <CompletionText completion={task} small underDay={underDay} />
           </Stack>
           <Icon name="chevron-right" />
         </Touch>

@@ -1,6 +1,8 @@
+import { toMs } from '@shift-staff/core/shared/time';
 import type { Task } from '@shift-staff/core/tasks/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReadingsDue } from '@/components/food-safety/ReadingsDue';
 import { Button, Loaded, Note, SectionTitle } from '@/components/kit';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -51,6 +53,14 @@ function Section({
   );
 }
 
+/** Only a few show, so what was sent back comes first and then the latest. */
+const mostPressingFirst = (overdue: Task[]): Task[] =>
+  [...overdue].sort(
+    (one, other) =>
+      Number(!one.sent_back) - Number(!other.sent_back) ||
+      toMs(other.due_at) - toMs(one.due_at),
+  );
+
 export function HomeTasks(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -85,7 +95,11 @@ export function HomeTasks(): ReactElement {
       {agenda.error && agenda.data && (
         <Note tone="neutral" icon="cloud-off" message={t('common.stale')} />
       )}
-      <Section title={t('tasks.home.overdue')} tasks={overdue} />
+      <ReadingsDue />
+      <Section
+        title={t('tasks.home.overdue')}
+        tasks={mostPressingFirst(overdue)}
+      />
       <Section title={t('tasks.home.checklists')} tasks={checklists} />
     </>
   );

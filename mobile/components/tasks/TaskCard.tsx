@@ -101,6 +101,7 @@ function OpenCard({
 /** A task in a list, with the person's unsent work drawn over it. */
 export function TaskCard({ task, underDay }: Props): ReactElement {
   const show = useShowTask();
-  if (task.state === 'done') return <DoneCard task={task} />;
+  if (task.state === 'done')
+    return <DoneCard task={task} underDay={underDay} />;
   return <OpenCard task={show(task)} underDay={underDay} />;
 }

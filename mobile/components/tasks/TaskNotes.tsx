@@ -16,7 +16,7 @@ interface VerdictProps {
 export function VerdictNote({ kind, verdict }: VerdictProps): ReactElement {
   const { t } = useTranslation();
   const { by_name: name, at, reason } = verdict;
-  const time = useFormat().when(at);
+  const time = useFormat().inSentence(at);
   return (
     <Note
       tone={kind === 'sentBackBy' ? 'warning' : 'neutral'}

@@ -10,7 +10,11 @@ export const foodSafety = {
   allowed: 'Allowed: {{range}}',
   outside: 'Outside {{range}}',
   outOfRange: 'Out of range',
-  received: 'Received: {{time}}',
+  notToday: 'Not logged today',
+  due_one: '{{count}} temperature is not logged today.',
+  due_other: '{{count}} temperatures are not logged today.',
+  logNow: 'Log now',
+  received: 'Received {{time}}',
 
   noEquipment: 'No fridges or freezers yet',
   noEquipmentManager:
@@ -65,13 +69,17 @@ export const foodSafety = {
   schedules: 'Schedules',
   addSchedule: 'Add cleaning schedule',
   toDo: 'To do',
+  done: 'Done',
   noCleaning: 'No cleaning to do',
   noCleaningDetail: 'Scheduled cleaning appears here on the day it is due.',
+  nothingCleaned: 'No cleaning done yet',
+  nothingCleanedDetail: 'Completed cleaning shows here, with who did it.',
+  noSchedules: 'No cleaning schedules yet',
 
   module: {
     title: 'Modules',
     detail:
-      'Temperatures, checks and cleaning. Switching it off keeps the records.',
+      'Temperatures, checks and cleaning. Switching it off stops the cleaning schedules and keeps the records.',
     ownerOnly: 'Only the owner can switch this.',
     switchOn: 'Switch on',
     switchOff: 'Switch off',

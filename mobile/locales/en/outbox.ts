@@ -8,6 +8,10 @@ export const outbox = {
   waitingHint: 'Safe on this device, and sent once there is a connection.',
   attention: 'Some work was not sent',
   attentionHint: 'See why, and choose what to do.',
+  overtaken: 'A task changed before your work arrived',
+  overtakenHint: 'It was completed, sent back or cancelled. See which.',
+  notYours:
+    'This task is no longer yours. Ask a manager to give it back, then retry.',
   sendNow: 'Send now',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'What you do without a connection waits here.',
@@ -28,7 +32,7 @@ export const outbox = {
     comment: 'Comment: {{body}}',
     completion: 'Completed',
     completionWithPhoto: 'Completed with a photo',
-    reading: 'Reading: {{value}} °C',
+    reading: 'Reading: {{value}}',
     safetyCheck: 'Safety check',
   },
   errors: {

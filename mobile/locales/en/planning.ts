@@ -1,8 +1,7 @@
 export const planning = {
-  newTask: 'New task',
-  editTask: 'Edit task',
   recurringTask: 'Recurring task',
   newRecurring: 'New recurring task',
+  newCleaning: 'New cleaning schedule',
   taskSent: 'Task sent',
   taskScheduled: 'Recurring task scheduled',
   title: 'Title',
@@ -26,7 +25,6 @@ export const planning = {
   zone: 'The location’s time ({{zone}})',
   hasPassed: 'This time has passed, so the task shows as overdue.',
   next: 'Next due: {{when}}',
-  photo: 'Photo',
   photoRequired: 'Photo required',
   photoRequiredDetail: 'Can’t be completed without one',
   foodSafety: 'Food-safety record',
@@ -36,8 +34,14 @@ export const planning = {
   needsDay: 'Choose a day.',
   needsTime: 'Choose a time.',
   needsWeekdays: 'Choose at least one day.',
-  nobody: 'Nobody to do it',
   nobodyNote: 'Nobody active is assigned. Choose another person or group.',
+  startsTomorrow:
+    'Today’s task is already made and keeps its time. Next due: {{when}}',
+  onlyThisDay:
+    'This changes only this day’s task, not the recurring task that made it.',
+  onHold: 'Food safety is off',
+  onHoldNote:
+    'It makes no tasks while food safety is off. To keep it as an ordinary task, switch off “Food-safety record” below.',
   appliesAhead:
     'Changes apply to future tasks. Tasks already made stay as they are.',
 

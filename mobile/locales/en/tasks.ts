@@ -31,6 +31,7 @@ export const tasks = {
     team: {
       title: 'No open tasks',
       message: 'The team’s unfinished tasks show here.',
+      add: 'Add a task',
     },
     overdue: {
       title: 'Nothing is overdue',
@@ -53,15 +54,32 @@ export const tasks = {
     here: 'Nobody is left to do this task.',
     reassign: 'Reassign',
   },
+  missed: {
+    note: 'Recurring tasks from earlier days were not done.',
+    clear: 'Clear…',
+    question_one: 'Cancel {{count}} missed task?',
+    question_other: 'Cancel {{count}} missed tasks?',
+    effect:
+      'They leave the lists and stay in reports, with this reason. Today’s, one-off and sent-back tasks stay open.',
+    confirm: 'Cancel tasks',
+    keep: 'Keep them',
+  },
   home: {
     dueToday: 'Due today',
     overdue: 'Overdue',
     checklists: 'Open checklists',
     all: 'All tasks',
     more: 'Show {{count}} more',
-    clear: 'Nothing more is due today.',
+    clear: 'Nothing more is due from you today.',
   },
-  steps: { optional: 'Optional', required: 'Required' },
+  steps: {
+    optional: 'Optional',
+    required: 'Required',
+    untick: 'Untick',
+    untickTitle: 'Untick this step?',
+    untickMessage:
+      '{{name}} ticked “{{step}}”. Their name and time will be removed from it.',
+  },
   complete: {
     button: 'Complete',
     needsSteps_one: 'Tick {{count}} more required step to complete this task',
@@ -135,7 +153,8 @@ export const tasks = {
     sent_back: 'This task has been sent back in the meantime: {{reason}}',
     not_done: 'Only a completed task can be sent back.',
     steps_started: 'The checklist can’t change once a step is ticked.',
-    checklist_in_use: 'The recurring task “{{title}}” uses this checklist.',
+    checklist_in_use:
+      'The recurring task “{{title}}” uses this checklist. Change or delete that task first.',
     steps_missing: 'A required step is not ticked. Tick it and complete again.',
     photo_required: 'This task needs a photo as proof.',
     photo_invalid: 'This photo can’t be used as proof. Take a new one.',

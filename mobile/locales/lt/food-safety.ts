@@ -10,7 +10,13 @@ export const foodSafety = {
   allowed: 'Norma: {{range}}',
   outside: 'Neatitinka: {{range}}',
   outOfRange: 'Neatitinka normos',
-  received: 'Gauta: {{time}}',
+  notToday: 'Šiandien nematuota',
+  due_one: 'Šiandien nematuota {{count}} įrenginio temperatūra.',
+  due_few: 'Šiandien nematuota {{count}} įrenginių temperatūra.',
+  due_many: 'Šiandien nematuota {{count}} įrenginio temperatūra.',
+  due_other: 'Šiandien nematuota {{count}} įrenginių temperatūra.',
+  logNow: 'Įrašyti',
+  received: 'Gauta {{time}}',
 
   noEquipment: 'Šaldytuvų ir šaldiklių dar nėra',
   noEquipmentManager:
@@ -65,14 +71,19 @@ export const foodSafety = {
 
   schedules: 'Grafikai',
   addSchedule: 'Pridėti valymo grafiką',
-  toDo: 'Reikia atlikti',
+  toDo: 'Laukia',
+  done: 'Atlikta',
   noCleaning: 'Valymo darbų nėra',
   noCleaningDetail:
     'Suplanuotas valymas čia atsiranda tą dieną, kai jį reikia atlikti.',
+  nothingCleaned: 'Atliktų valymo darbų dar nėra',
+  nothingCleanedDetail: 'Čia rodoma, kas ir kada atliko valymo darbus.',
+  noSchedules: 'Valymo grafikų dar nėra',
 
   module: {
     title: 'Moduliai',
-    detail: 'Temperatūra, patikros ir valymas. Išjungus įrašai išlieka.',
+    detail:
+      'Temperatūra, patikros ir valymas. Išjungus valymo grafikai sustoja, o įrašai išlieka.',
     ownerOnly: 'Perjungti gali tik savininkas.',
     switchOn: 'Įjungti',
     switchOff: 'Išjungti',

@@ -10,6 +10,10 @@ export const outbox = {
   waitingHint: 'Išsaugota šiame įrenginyje. Išsiųsime, kai bus ryšys.',
   attention: 'Dalis įrašų neišsiųsta',
   attentionHint: 'Peržiūrėkite priežastį ir nuspręskite, ką daryti.',
+  overtaken: 'Užduotis pasikeitė anksčiau, nei gavome jūsų įrašą',
+  overtakenHint: 'Ji buvo atlikta, grąžinta arba atšaukta. Peržiūrėkite.',
+  notYours:
+    'Ši užduotis nebe jūsų. Paprašykite vadovo vėl paskirti ją jums ir pakartokite.',
   sendNow: 'Siųsti dabar',
   emptyTitle: 'Viskas išsiųsta',
   emptyMessage: 'Čia laukia tai, ką atliekate be ryšio.',
@@ -35,7 +39,7 @@ export const outbox = {
     comment: 'Komentaras: {{body}}',
     completion: 'Užbaigta',
     completionWithPhoto: 'Užbaigta su nuotrauka',
-    reading: 'Rodmuo: {{value}} °C',
+    reading: 'Matavimas: {{value}}',
     safetyCheck: 'Saugos patikra',
   },
   errors: {

@@ -1,8 +1,7 @@
 export const planning = {
-  newTask: 'Nauja užduotis',
-  editTask: 'Keisti užduotį',
   recurringTask: 'Kartojama užduotis',
   newRecurring: 'Nauja kartojama užduotis',
+  newCleaning: 'Naujas valymo grafikas',
   taskSent: 'Užduotis išsiųsta',
   taskScheduled: 'Kartojama užduotis suplanuota',
   title: 'Pavadinimas',
@@ -26,7 +25,6 @@ export const planning = {
   zone: 'Padalinio laiku ({{zone}})',
   hasPassed: 'Šis laikas jau praėjo, todėl užduotis rodoma kaip vėluojanti.',
   next: 'Kitas terminas: {{when}}',
-  photo: 'Nuotrauka',
   photoRequired: 'Reikia nuotraukos',
   photoRequiredDetail: 'Be jos užbaigti nepavyks',
   foodSafety: 'Maisto saugos įrašas',
@@ -39,9 +37,15 @@ export const planning = {
   needsDay: 'Pasirinkite dieną.',
   needsTime: 'Pasirinkite laiką.',
   needsWeekdays: 'Pasirinkite bent vieną dieną.',
-  nobody: 'Nėra kam atlikti',
   nobodyNote:
     'Nepriskirtas nė vienas aktyvus narys. Pasirinkite kitą asmenį ar grupę.',
+  startsTomorrow:
+    'Šiandienos užduotis jau sukurta, jos laikas nesikeis. Kitas terminas: {{when}}',
+  onlyThisDay:
+    'Keičiama tik šios dienos užduotis, o ne ją sukūrusi kartojama užduotis.',
+  onHold: 'Maisto sauga išjungta',
+  onHoldNote:
+    'Kol maisto sauga išjungta, užduotys nekuriamos. Kad ši liktų įprasta užduotimi, apačioje išjunkite „Maisto saugos įrašas“.',
   appliesAhead: 'Pakeitimai galios būsimoms užduotims. Jau sukurtos nesikeis.',
 
   checklists: 'Kontroliniai sąrašai',
@@ -62,7 +66,7 @@ export const planning = {
   steps_other: '{{count}} žingsnių',
   step: '{{number}} žingsnis',
   addStep: 'Pridėti žingsnį',
-  required: 'Būtinas',
+  required: 'Privalomas',
   moveUp: 'Perkelti {{number}} žingsnį aukštyn',
   moveDown: 'Perkelti {{number}} žingsnį žemyn',
   deleteStep: 'Ištrinti {{number}} žingsnį',

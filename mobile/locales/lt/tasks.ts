@@ -2,7 +2,7 @@ export const tasks = {
   title: 'Užduotys',
   task: 'Užduotis',
   newTask: 'Nauja užduotis',
-  editTask: 'Redaguoti užduotį',
+  editTask: 'Keisti užduotį',
   cancelTask: 'Atšaukti užduotį',
   everyone: 'Visi',
   photo: 'Nuotrauka',
@@ -31,6 +31,7 @@ export const tasks = {
     team: {
       title: 'Neatliktų užduočių nėra',
       message: 'Čia rodomos nebaigtos komandos užduotys.',
+      add: 'Pridėti užduotį',
     },
     overdue: {
       title: 'Niekas nevėluoja',
@@ -47,11 +48,23 @@ export const tasks = {
   },
   nobody: {
     tasks: 'Kai kurių užduočių nėra kam atlikti.',
-    templates: 'Pasikartojančios užduoties nėra kam atlikti.',
+    templates: 'Kartojamos užduoties nėra kam atlikti.',
     show: 'Rodyti',
     listed: 'Šių užduočių nėra kam atlikti. Atverkite ir paskirkite kitam.',
     here: 'Šios užduoties nebėra kam atlikti.',
     reassign: 'Paskirti',
+  },
+  missed: {
+    note: 'Liko neatliktų ankstesnių dienų kartojamų užduočių.',
+    clear: 'Atšaukti…',
+    question_one: 'Atšaukti {{count}} praleistą užduotį?',
+    question_few: 'Atšaukti {{count}} praleistas užduotis?',
+    question_many: 'Atšaukti {{count}} praleistos užduoties?',
+    question_other: 'Atšaukti {{count}} praleistų užduočių?',
+    effect:
+      'Sąrašuose jų nebeliks, o ataskaitose jos liks su šia priežastimi. Šiandienos, vienkartinės ir grąžintos užduotys nesikeis.',
+    confirm: 'Atšaukti jas',
+    keep: 'Palikti',
   },
   home: {
     dueToday: 'Šiandienos užduotys',
@@ -59,9 +72,16 @@ export const tasks = {
     checklists: 'Nebaigti sąrašai',
     all: 'Visos',
     more: 'Rodyti dar {{count}}',
-    clear: 'Šiandien daugiau užduočių nėra.',
+    clear: 'Jums šiandien daugiau užduočių nėra.',
   },
-  steps: { optional: 'Neprivaloma', required: 'Privaloma' },
+  steps: {
+    optional: 'Neprivaloma',
+    required: 'Privaloma',
+    untick: 'Nuimti žymą',
+    untickTitle: 'Nuimti šio žingsnio žymą?',
+    untickMessage:
+      'Žingsnį „{{step}}“ pažymėjo {{name}}. Vardo ir laiko prie jo nebeliks.',
+  },
   complete: {
     button: 'Užbaigti',
     needsSteps_one: 'Pažymėkite dar {{count}} privalomą žingsnį',
@@ -137,7 +157,8 @@ export const tasks = {
     sent_back: 'Per tą laiką užduotis buvo grąžinta: {{reason}}',
     not_done: 'Grąžinti galima tik atliktą užduotį.',
     steps_started: 'Pažymėjus bent vieną žingsnį, sąrašo keisti nebegalima.',
-    checklist_in_use: 'Šį sąrašą naudoja pasikartojanti užduotis „{{title}}“.',
+    checklist_in_use:
+      'Šį sąrašą naudoja kartojama užduotis „{{title}}“. Pirmiausia ją pakeiskite arba ištrinkite.',
     steps_missing:
       'Nepažymėtas privalomas žingsnis. Pažymėkite jį ir užbaikite dar kartą.',
     photo_required: 'Šiai užduočiai reikia nuotraukos.',

@@ -1,4 +1,5 @@
 import type { TaskDraft } from '@shift-staff/core/ai/schemas';
+import { hasFoodSafety } from '@shift-staff/core/food-safety/module';
 import { PRIORITIES } from '@shift-staff/core/tasks/choices';
 import {
   DESCRIPTION_MAX_LENGTH,
@@ -57,6 +58,7 @@ function TaskEditor({
   const form = useTaskForm(saved, {
     preset: {
       food_safety: Boolean(params.food_safety),
+      ...(params.food_safety && { assignee_type: 'team' }),
       repeat: params.recurring || params.food_safety ? 'daily' : 'once',
     },
     hasOtherChanges: sentence.trim() !== '' || drafting.isBusy,
@@ -88,6 +90,7 @@ function TaskEditor({
         />
       )}
       {template && <Note message={t('planning.appliesAhead')} />}
+      {task?.template_id && <Note message={t('planning.onlyThisDay')} />}
       <Field
         label={t('planning.title')}
         value={values.title}
@@ -96,7 +99,7 @@ function TaskEditor({
         onChangeText={(title) => change({ title })}
       />
       <AssigneeFields form={form} saved={saved} />
-      <DeadlineFields form={form} isPaused={template?.active === false} />
+      <DeadlineFields form={form} template={template} />
       <Chips
         showLabel
         label={t('planning.priority')}
@@ -124,7 +127,7 @@ function TaskEditor({
           value={values.photo_required}
           onChange={(photo_required) => change({ photo_required })}
         />
-        {(location.modules.includes('haccp') || saved?.food_safety) && (
+        {(hasFoodSafety(location) || saved?.food_safety) && (
           <SwitchRow
             label={t('planning.foodSafety')}
             detail={t('planning.foodSafetyDetail')}
@@ -152,7 +155,7 @@ function EditTask({
   id: string;
   params: Params;
 }): ReactElement {
-  const title = useTranslation().t('planning.editTask');
+  const title = useTranslation().t('tasks.editTask');
   const query = useTask(id);
   const switchTo = useSwitchLocation();
   // The people, checklists and clock on offer must be those of the task's own location.
@@ -196,5 +199,7 @@ export function TaskFormScreen({
   if (params.task_id) return <EditTask id={params.task_id} params={params} />;
   if (params.template_id)
     return <EditTemplate id={params.template_id} params={params} />;
-  return <TaskEditor title={t('planning.newTask')} params={params} />;
+  const kind = params.recurring ? 'planning.newRecurring' : 'tasks.newTask';
+  const title = t(params.food_safety ? 'planning.newCleaning' : kind);
+  return <TaskEditor title={title} params={params} />;
 }

@@ -12,7 +12,14 @@ interface OnAttempt {
 }
 
 export type Action =
-  | (OnAttempt & { kind: 'tick'; step_id: string; step: string; done: boolean })
+  | (OnAttempt & {
+      kind: 'tick';
+      step_id: string;
+      step: string;
+      done: boolean;
+      /** For an untick: whose tick was on screen. */
+      undoes?: string;
+    })
   | { kind: 'comment'; task_id: string; body: string }
   // A photo waits here, unsent, until its completion takes its place.
   | (OnAttempt & { kind: 'photo'; photo: Proof })
@@ -54,6 +61,11 @@ export type Item<Of extends Kind = Kind> = Extract<Entry, { kind: Of }> & {
 
 export function isUnsent({ status }: Item): boolean {
   return status !== 'draft' && status !== 'sent';
+}
+
+/** Unsent, and not made needless by someone else's completion or verdict. */
+export function isStillToSend(item: Item): boolean {
+  return isUnsent(item) && !isOvertaken(item.refusal);
 }
 
 export function proofOf(entry: NewEntry): Proof | null {

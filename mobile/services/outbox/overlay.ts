@@ -34,7 +34,7 @@ export interface ShownTask extends Task {
 function withTick(step: ShownStep, tick: Item<'tick'>, me: Author): ShownStep {
   const { done, at, status } = tick;
   if (status === 'refused') return { ...step, status };
-  if (!tickChangesStep(step, { done, at, by: me.id })) return step;
+  if (!tickChangesStep(step, { ...tick, by: me.id })) return step;
   return {
     ...step,
     status,

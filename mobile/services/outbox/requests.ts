@@ -20,12 +20,14 @@ export interface EntryRequest {
 export function requestFor(entry: Sendable): EntryRequest {
   const { id, at } = entry;
   switch (entry.kind) {
-    case 'tick':
+    case 'tick': {
+      const { done, undoes, attempt } = entry;
       return {
         method: 'PUT',
         url: `/tasks/${entry.task_id}/steps/${entry.step_id}`,
-        data: { id, at, done: entry.done, attempt: entry.attempt },
+        data: { id, at, done, undoes, attempt },
       };
+    }
     case 'comment':
       return {
         method: 'POST',
