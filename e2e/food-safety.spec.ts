@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from '../server/src/testing/test-server';
+import { loseNextReply } from './support/tasks';
 import {
   button,
   expect,
@@ -82,9 +83,14 @@ test('temperatures are read as people type them', async ({ server, open }) => {
   const page = await open(manager, { path: 'food-safety' });
   await button(page, 'Add equipment').click();
   await field(page, 'Name').fill('Chest freezer');
+  await loseNextReply(page, '/equipment');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'No connection')).toBeVisible();
+  // The server has it as a fridge by now, and must take the change too.
   await page.getByRole('radio', { name: 'Freezer' }).click();
   await expectAccessible(page);
   await button(page, 'Save').click();
+  await expect(unit(page, 'Chest freezer')).toContainText('−25 to −18');
 
   for (const typed of ['-18,5', '-18.5', '−18,5'])
     await log(page, 'Chest freezer', typed);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { loseNextReply } from './support/tasks';
 import {
   button,
   expect,
@@ -153,14 +154,7 @@ test('a task is due on the location’s clock, survives a lost reply as one, and
   await button(page, 'Save').click();
   await expect(button(page, 'Checklist: Fryer')).toBeVisible();
 
-  await page.route(
-    (url) => url.pathname === '/tasks' && !url.search,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextReply(page, '/tasks');
   await button(page, 'Send').click();
   await expect(shown(page, 'No connection')).toBeVisible();
   await field(page, 'Title').fill('Clean the fryer');

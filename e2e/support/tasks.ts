@@ -90,3 +90,14 @@ export const cached = (page: Page, text: string) =>
     (wanted) => JSON.stringify(localStorage).includes(wanted),
     text,
   );
+
+/** The server gets the next write to this path, and the page never hears back. */
+export const loseNextReply = (page: Page, path: string) =>
+  page.route(
+    (url) => url.pathname === path && !url.search,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );

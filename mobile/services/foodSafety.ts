@@ -1,26 +1,19 @@
 import type {
   Equipment,
   EquipmentChange,
-  NewEquipment,
   Reading,
   SafetyCheck,
 } from '@shift-staff/core/food-safety/schemas';
 import type { Page } from '@shift-staff/core/shared/schemas';
 import { api, getAll } from './api';
+import { recordsAt } from './records';
+
+export const equipmentStore = recordsAt<EquipmentChange, Equipment>(
+  '/equipment',
+);
 
 export function fetchEquipment(location: string): Promise<Equipment[]> {
   return getAll('/equipment', { location });
-}
-
-export function addEquipment(body: NewEquipment): Promise<Equipment> {
-  return api.post('/equipment', body);
-}
-
-export function changeEquipment(
-  id: string,
-  change: EquipmentChange,
-): Promise<Equipment> {
-  return api.patch(`/equipment/${id}`, change);
 }
 
 export function fetchReadings(

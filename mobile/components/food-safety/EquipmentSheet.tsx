@@ -1,7 +1,6 @@
 import type {
   Equipment,
   EquipmentChange,
-  EquipmentFields,
 } from '@shift-staff/core/food-safety/schemas';
 import {
   EQUIPMENT_KINDS,
@@ -12,16 +11,46 @@ import {
   type TemperatureRange,
 } from '@shift-staff/core/food-safety/temperature';
 import { NAME_MAX_LENGTH } from '@shift-staff/core/shared/limits';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, ErrorNote, Field, Sheet } from '@/components/kit';
+import { Button, Chips, Field, Sheet } from '@/components/kit';
+import { SaveFoot } from '@/components/planning/SaveFoot';
 import { askToConfirm } from '@/contexts/feedback';
-import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useDegrees } from '@/hooks/useDegrees';
+import { useDraft, type Problems } from '@/hooks/useDraft';
+import { useRecordSave } from '@/hooks/useRecordSave';
 import { useWrite } from '@/hooks/useWrite';
-import { addEquipment, changeEquipment } from '@/services/foodSafety';
-import { newId } from '@/services/ids';
+import { equipmentStore } from '@/services/foodSafety';
+import { i18n } from '@/services/i18n';
 import { TemperatureField } from './TemperatureField';
+
+const causes = ['food_safety.updated'] as const;
+
+interface TypedRange {
+  min: string;
+  max: string;
+}
+
+type Values = TypedRange & Pick<Equipment, 'name' | 'kind'>;
+
+function rangeIn({ min, max }: TypedRange): TemperatureRange | null {
+  const [min_c, max_c] = [parseTemperature(min), parseTemperature(max)];
+  return min_c === null || max_c === null ? null : { min_c, max_c };
+}
+
+function check(values: Values): Problems<Values> {
+  const { t } = i18n;
+  const unreadable = (typed: string): string | false =>
+    parseTemperature(typed) === null && t('foodSafety.notATemperature');
+  const range = rangeIn(values);
+  return {
+    name: !values.name.trim() && t('common.required'),
+    min: unreadable(values.min),
+    max: range
+      ? !isValidRange(range) && t('foodSafety.errors.range_invalid')
+      : unreadable(values.max),
+  };
+}
 
 interface Props {
   /** Without it, the sheet adds new equipment. */
@@ -29,100 +58,95 @@ interface Props {
   onClose: () => void;
 }
 
-export function EquipmentSheet({ unit, onClose }: Props): ReactElement {
+function RetireButton({ unit, onClose }: Required<Props>): ReactElement {
   const { t } = useTranslation();
-  const { plain } = useDegrees();
-  const { location } = useWorkplace();
-  const typedRange = (
-    range: TemperatureRange,
-  ): { min: string; max: string } => ({
-    min: plain(range.min_c),
-    max: plain(range.max_c),
+  const retiring = useWrite({
+    send: () => equipmentStore.change(unit.id, { retired: true }),
+    causes,
   });
-  const [id] = useState(newId);
-  const [initial] = useState({
-    name: unit?.name ?? '',
-    kind: unit?.kind ?? 'fridge',
-    ...typedRange(unit ?? USUAL_RANGES.fridge),
-  });
-  const [form, setForm] = useState(initial);
-  const [tried, setTried] = useState(false);
-  const saving = useWrite({
-    send: (send: () => Promise<Equipment>) => send(),
-    causes: ['food_safety.updated'],
-    inlineError: true,
-  });
-
-  const name = form.name.trim();
-  const min_c = parseTemperature(form.min);
-  const max_c = parseTemperature(form.max);
-  const range = min_c === null || max_c === null ? null : { min_c, max_c };
-  const isBackwards = range !== null && !isValidRange(range);
-  const limitError = (limit: number | null): string | null =>
-    tried && limit === null ? t('foodSafety.notATemperature') : null;
-
-  /** The range follows the kind until someone has typed their own. */
-  function chooseKind(kind: EquipmentKind): void {
-    const usual = USUAL_RANGES[form.kind];
-    const isUsual = min_c === usual.min_c && max_c === usual.max_c;
-    setForm({ ...form, kind, ...(isUsual && typedRange(USUAL_RANGES[kind])) });
-  }
-
-  function change(fields: EquipmentChange): void {
-    saving.mutate(() => changeEquipment(unit?.id ?? id, fields), {
-      onSuccess: onClose,
-    });
-  }
-
-  function save(): void {
-    setTried(true);
-    if (name === '' || !range || isBackwards) return;
-    const fields: EquipmentFields = { name, kind: form.kind, ...range };
-    if (unit) change(fields);
-    else
-      saving.mutate(
-        () => addEquipment({ ...fields, id, location_id: location.id }),
-        { onSuccess: onClose },
-      );
-  }
 
   async function retire(): Promise<void> {
     const agreed = await askToConfirm({
-      title: t('foodSafety.retireQuestion', { name: initial.name }),
+      title: t('foodSafety.retireQuestion', { name: unit.name }),
       message: t('foodSafety.retireDetail'),
       confirmLabel: t('foodSafety.retire'),
       destructive: true,
     });
-    if (agreed) change({ retired: true });
+    if (agreed) retiring.mutate(undefined, { onSuccess: onClose });
+  }
+
+  return (
+    <Button
+      variant="dangerLink"
+      icon="archive"
+      label={t('foodSafety.retire')}
+      busy={retiring.isPending}
+      onPress={() => void retire()}
+    />
+  );
+}
+
+export function EquipmentSheet({ unit, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { plain } = useDegrees();
+  const typed = ({ min_c, max_c }: TemperatureRange): TypedRange => ({
+    min: plain(min_c),
+    max: plain(max_c),
+  });
+  const draft = useDraft<Values>(
+    {
+      name: unit?.name ?? '',
+      kind: unit?.kind ?? 'fridge',
+      ...typed(unit ?? USUAL_RANGES.fridge),
+    },
+    check,
+  );
+  const saving = useRecordSave<EquipmentChange, Equipment>({
+    store: equipmentStore,
+    existing: unit && { id: unit.id, fields: unit },
+    causes,
+    onSaved: onClose,
+  });
+  const { values, change, errorOf } = draft;
+  const range = rangeIn(values);
+
+  /** The range follows the kind until someone has typed their own. */
+  function chooseKind(kind: EquipmentKind): void {
+    const usual = USUAL_RANGES[values.kind];
+    const isUsual = range?.min_c === usual.min_c && range.max_c === usual.max_c;
+    change({ kind, ...(isUsual && typed(USUAL_RANGES[kind])) });
+  }
+
+  function save(): void {
+    if (draft.validate())
+      saving.save({ name: values.name.trim(), kind: values.kind, ...range });
   }
 
   return (
     <Sheet
       title={t(unit ? 'foodSafety.editEquipment' : 'foodSafety.addEquipment')}
       onClose={onClose}
-      hasChanges={JSON.stringify(form) !== JSON.stringify(initial)}
+      hasChanges={draft.hasChanges}
       foot={
-        <>
-          <ErrorNote error={saving.error} />
-          <Button
-            label={t('common.save')}
-            busy={saving.isPending}
-            onPress={save}
-          />
-        </>
+        <SaveFoot
+          {...saving}
+          label={t('common.save')}
+          hasErrors={draft.hasErrors}
+          onSave={save}
+        />
       }
     >
       <Field
         label={t('foodSafety.name')}
-        value={form.name}
-        onChangeText={(typed) => setForm({ ...form, name: typed })}
+        value={values.name}
+        onChangeText={(name) => change({ name })}
         maxLength={NAME_MAX_LENGTH}
-        error={tried && name === '' ? t('common.required') : null}
+        error={errorOf('name')}
       />
       <Chips
         showLabel
         label={t('foodSafety.kind')}
-        value={form.kind}
+        value={values.kind}
         onChange={chooseKind}
         options={EQUIPMENT_KINDS.map((value) => ({
           value,
@@ -131,29 +155,18 @@ export function EquipmentSheet({ unit, onClose }: Props): ReactElement {
       />
       <TemperatureField
         label={t('foodSafety.lowest')}
-        value={form.min}
-        onChange={(min) => setForm({ ...form, min })}
-        error={limitError(min_c)}
+        value={values.min}
+        onChange={(min) => change({ min })}
+        error={errorOf('min')}
       />
       <TemperatureField
         label={t('foodSafety.highest')}
-        value={form.max}
-        onChange={(max) => setForm({ ...form, max })}
+        value={values.max}
+        onChange={(max) => change({ max })}
         hint={unit && t('foodSafety.rangeKept')}
-        error={
-          tried && isBackwards
-            ? t('foodSafety.errors.range_invalid')
-            : limitError(max_c)
-        }
+        error={errorOf('max')}
       />
-      {unit && (
-        <Button
-          variant="dangerLink"
-          icon="archive"
-          label={t('foodSafety.retire')}
-          onPress={() => void retire()}
-        />
-      )}
+      {unit && <RetireButton unit={unit} onClose={onClose} />}
     </Sheet>
   );
 }

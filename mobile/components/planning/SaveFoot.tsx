@@ -4,7 +4,7 @@ import { Button, ErrorNote, Text } from '@/components/kit';
 
 interface Props {
   label: string;
-  hasErrors: boolean;
+  hasErrors?: boolean;
   error: unknown;
   busy: boolean;
   onSave: () => void;

@@ -3,7 +3,7 @@ import { STEP_MAX_LENGTH, STEPS_MAX } from '@shift-staff/core/tasks/limits';
 import type { StepFields } from '@shift-staff/core/tasks/planning-schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -17,8 +17,6 @@ import { newId } from '@/services/ids';
 import { SPACE } from '@/theme';
 
 export type Step = Required<StepFields>;
-
-const CHARACTERS_PER_LINE = 30;
 
 export const newStep = (text = ''): Step => ({
   id: newId(),
@@ -58,7 +56,6 @@ export function StepsEditor({ steps, onChange }: Props): ReactElement {
     <Stack>
       {steps.map((step, index) => {
         const number = index + 1;
-        const lines = Math.ceil(step.text.length / CHARACTERS_PER_LINE) || 1;
         return (
           <Card
             key={step.id}
@@ -68,8 +65,6 @@ export function StepsEditor({ steps, onChange }: Props): ReactElement {
             <Field
               multiline
               lines={1}
-              // A phone's field grows by itself; a browser's does not.
-              numberOfLines={Platform.OS === 'web' ? lines : undefined}
               autoFocus={step.id === focusId}
               label={t('planning.step', { number })}
               value={step.text}

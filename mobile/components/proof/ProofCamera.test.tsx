@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { NOW, openApp, pass } from '@/testing/app';
 import { disk as mockDisk, Paths } from '@/testing/fakeDisk';
 import { noNetwork, type Handlers } from '@/testing/fakeServer';
+import { agendaOf, task } from '@/testing/tasks';
 
 const MB = 1024 * 1024;
 const mockPhone = {
@@ -62,27 +63,6 @@ jest.mock('axios', () => {
   return jest.requireActual('axios');
 });
 
-const task = {
-  id: 'fryer',
-  location_id: 'old-town',
-  title: 'Clean the fryer',
-  description: '',
-  priority: 'high',
-  assignee_type: 'person',
-  assignee_id: 'tom',
-  due_at: '2027-02-08T16:00:00.000Z',
-  state: 'open',
-  attempt: 1,
-  photo_required: true,
-  photo_key: null,
-  received_at: null,
-  clocked_in: null,
-  steps: [],
-  comments: [],
-  comment_count: 0,
-  attempts: [],
-};
-
 async function press(
   name: string | RegExp,
   role: 'button' | 'switch' = 'button',
@@ -99,12 +79,7 @@ async function openCamera(granted: boolean, handlers: Handlers = {}) {
   mockDisk.clear();
   mockSaved.length = 0;
   const calls = await openApp({
-    'GET /tasks/agenda': () => ({
-      due_today: [task],
-      overdue: [],
-      checklists: [],
-      nobody_to_do: {},
-    }),
+    'GET /tasks/agenda': () => agendaOf('2027-02-08', [task]),
     'GET /tasks/fryer': () => task,
     ...handlers,
   });

@@ -23,14 +23,14 @@ import {
 } from '@/hooks/useFoodSafety';
 import { useWrite } from '@/hooks/useWrite';
 import type { ScreenProps } from '@/routes';
-import { changeEquipment } from '@/services/foodSafety';
+import { equipmentStore } from '@/services/foodSafety';
 
 /** The form for a reading, or why there is none. */
 function NextReading({ unit }: { unit: Equipment }): ReactElement {
   const { t } = useTranslation();
   const { isManager } = useWorkplace();
   const restoring = useWrite({
-    send: () => changeEquipment(unit.id, { retired: false }),
+    send: () => equipmentStore.change(unit.id, { retired: false }),
     causes: ['food_safety.updated'],
   });
   if (!useFoodSafetyIsOn())

@@ -1,0 +1,32 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openApp, pass } from '@/testing/app';
+import { agendaOf, task } from '@/testing/tasks';
+
+test('an app left open overnight fetches the new day, and dates what was done the day before', async () => {
+  const done = {
+    ...task,
+    state: 'done',
+    completed_by_name: 'Ieva Kairytė',
+    completed_at: '2027-02-08T15:35:00.000Z',
+    received_at: '2027-02-08T22:00:30.000Z',
+  };
+  const isTomorrow = () => Date.now() >= Date.parse('2027-02-08T22:00:00Z');
+  await openApp({
+    'GET /tasks/agenda': () =>
+      isTomorrow()
+        ? agendaOf('2027-02-09', [{ ...task, due_at: '2027-02-09T16:00:00Z' }])
+        : agendaOf('2027-02-08', []),
+    'GET /tasks/fryer': () => done,
+  });
+  expect(screen.queryByText('Clean the fryer')).toBeNull();
+  jest.setSystemTime(Date.parse('2027-02-08T21:59:30Z'));
+  await pass(120_000);
+  fireEvent.press(screen.getByRole('button', { name: /Clean the fryer/ }));
+  await pass();
+  await pass();
+  expect(
+    screen.getByText(
+      'Done by Ieva Kairytė, yesterday 17:35 (sent today 00:00)',
+    ),
+  ).toBeTruthy();
+});
