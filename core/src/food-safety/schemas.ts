@@ -49,7 +49,6 @@ const equipmentFields = z.object({
   min_c: celsius,
   max_c: celsius,
 });
-export type EquipmentFields = z.infer<typeof equipmentFields>;
 
 export const equipment = equipmentFields.extend({
   id,

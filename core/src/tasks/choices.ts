@@ -8,7 +8,6 @@ export const TASK_STATES = ['open', 'overdue', 'done', 'cancelled'] as const;
 export type TaskState = (typeof TASK_STATES)[number];
 
 export const TASK_FILTERS = ['mine', 'team', 'overdue', 'done'] as const;
-export type TaskFilter = (typeof TASK_FILTERS)[number];
 
 export const RECURRENCE_RULES = ['daily', 'weekly', 'monthly'] as const;
 export type RecurrenceRule = (typeof RECURRENCE_RULES)[number];

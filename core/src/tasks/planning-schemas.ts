@@ -28,7 +28,7 @@ export type NewGroup = z.infer<typeof newGroup>;
 export const groupChange = groupFields.partial();
 export type GroupChange = z.infer<typeof groupChange>;
 
-export const checklistStep = z.object({
+const checklistStep = z.object({
   id,
   text: z.string(),
   required: z.boolean(),
@@ -104,7 +104,7 @@ export const newTaskTemplate = newWork.extend({
   day_of_month: schedule.day_of_month.default(null),
   active: schedule.active.default(true),
 });
-export type NewTaskTemplate = z.input<typeof newTaskTemplate>;
+export type NewTaskTemplate = z.infer<typeof newTaskTemplate>;
 
 export const taskTemplateChange = workFields.extend(schedule).partial();
 export type TaskTemplateChange = z.infer<typeof taskTemplateChange>;

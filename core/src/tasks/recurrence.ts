@@ -30,7 +30,7 @@ export function isCompleteSchedule(schedule: Schedule): boolean {
   return schedule.rule === 'daily' || schedule.day_of_month !== null;
 }
 
-export function fallsOn(schedule: Schedule, date: string): boolean {
+function fallsOn(schedule: Schedule, date: string): boolean {
   if (schedule.rule === 'daily') return true;
   if (schedule.rule === 'weekly') {
     return schedule.weekdays?.includes(weekdayOf(date)) ?? false;

@@ -65,7 +65,7 @@ export const work = workFields.extend({
   created_at: instant,
 });
 
-export const taskStep = z.object({
+const taskStep = z.object({
   id,
   text: z.string(),
   required: z.boolean(),
@@ -168,7 +168,7 @@ export const taskListQuery = locationQuery.extend({
 export type TaskListQuery = z.infer<typeof taskListQuery>;
 
 export const newTask = newWork.extend({ due_at: instantInput });
-export type NewTask = z.input<typeof newTask>;
+export type NewTask = z.infer<typeof newTask>;
 
 export const taskChange = workFields.extend({ due_at: instantInput }).partial();
 export type TaskChange = z.infer<typeof taskChange>;

@@ -1,11 +1,10 @@
 import { toIso } from '@shift-staff/core/shared/time';
 import type {
-  newTask,
+  NewTask,
   TaskChange,
   TaskDetail,
 } from '@shift-staff/core/tasks/schemas';
 import { isSameAssignment } from '@shift-staff/core/tasks/visibility';
-import type { z } from 'zod';
 import type { Actor } from '../../platform/access';
 import { insertOnce } from '../../platform/database/query';
 import { tasks, type TaskRow } from '../../platform/database/tables/tasks';
@@ -20,7 +19,7 @@ import { assignmentIn, checklistOf, copySteps, requireValidWork } from './work';
 export function createTask(
   { db, clock }: Services,
   actor: Actor,
-  fields: z.infer<typeof newTask>,
+  fields: NewTask,
 ): Promise<TaskDetail> {
   const { user } = actor;
   return db.transaction(async (tx) => {

@@ -1,7 +1,7 @@
 import { addDays, localDateOf, toIso } from '@shift-staff/core/shared/time';
 import { TEMPLATES_MAX } from '@shift-staff/core/tasks/limits';
 import type {
-  newTaskTemplate,
+  NewTaskTemplate,
   TaskTemplate,
   TaskTemplateChange,
 } from '@shift-staff/core/tasks/planning-schemas';
@@ -11,7 +11,6 @@ import {
 } from '@shift-staff/core/tasks/recurrence';
 import type { Location } from '@shift-staff/core/team/schemas';
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
 import { requireRole, type Actor } from '../../platform/access';
 import { insertOnce } from '../../platform/database/query';
 import {
@@ -66,7 +65,7 @@ export async function listTemplates(
 export function createTemplate(
   { db, clock }: Services,
   actor: Actor,
-  fields: z.infer<typeof newTaskTemplate>,
+  fields: NewTaskTemplate,
 ): Promise<TaskTemplate> {
   const location = managedBy(actor, fields.location_id);
   const now = clock.now();
