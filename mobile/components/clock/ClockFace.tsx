@@ -16,12 +16,7 @@ export function ClockFace({ open }: { open: OpenShift | null }): ReactElement {
   const now = useNow();
 
   function since({ shift, location }: OpenShift): string {
-    // No shift stays open long enough to have begun before yesterday.
-    const start = format.time(shift.started_at);
-    const time =
-      format.dateOf(shift.started_at) < format.dateOf(now)
-        ? t('clock.yesterday', { time: start })
-        : start;
+    const time = format.inSentence(shift.started_at);
     return location.id === here.id
       ? t('clock.since', { time })
       : t('clock.sinceAt', { time, location: location.name });

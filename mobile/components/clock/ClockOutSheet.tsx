@@ -59,7 +59,7 @@ export function ClockOutSheet({
       >
         <Text color="body">
           {t('clock.forgotMessage', {
-            time: format.dayTime(open.shift.started_at),
+            time: format.inSentence(open.shift.started_at),
           })}
         </Text>
       </Sheet>

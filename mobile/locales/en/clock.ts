@@ -7,7 +7,6 @@ export const clock = {
   onShift: 'On shift',
   offShift: 'Off shift',
   since: 'Since {{time}}',
-  yesterday: 'yesterday {{time}}',
   sinceAt: 'Since {{time}} at {{location}}',
   clockedIn: 'Clocked in on site',
   clockedInDetail: '{{distance}} from {{location}}',

@@ -7,7 +7,6 @@ export const clock = {
   onShift: 'Pamainoje',
   offShift: 'Ne pamainoje',
   since: 'Nuo {{time}}',
-  yesterday: 'vakar {{time}}',
   sinceAt: 'Nuo {{time}}, {{location}}',
   clockedIn: 'Pamaina pradėta darbo vietoje',
   clockedInDetail: '{{distance}} nuo „{{location}}“',
