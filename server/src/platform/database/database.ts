@@ -7,6 +7,16 @@ import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import type { Job } from '../feature';
 
+/** For every session, on either database. */
+export const SESSION_SETTINGS = [
+  'timezone=UTC',
+  'datestyle=ISO',
+  // Compiling a query takes longer than any of ours runs.
+  'jit=off',
+  // The default suits spinning disks, and would read all of a small table for each look-up in it.
+  'random_page_cost=1.1',
+];
+
 /** The database or a transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
 export type Database = NodePgDatabase & { $client: pg.Pool };

@@ -1,6 +1,11 @@
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
-import { databaseOn, type Connection, type Listener } from './database';
+import {
+  databaseOn,
+  SESSION_SETTINGS,
+  type Connection,
+  type Listener,
+} from './database';
 
 const RELISTEN_MS = 1000;
 
@@ -12,8 +17,7 @@ export async function openPostgres(url: string): Promise<Connection> {
     keepAliveInitialDelayMillis: 10_000,
     // A process that hangs or loses its network must not keep the others waiting on its locks.
     idle_in_transaction_session_timeout: 60_000,
-    // Compiling a query takes longer than any of ours runs.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
   const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 300_000 });
   const db = databaseOn(pool);
