@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { askToConfirm } from '@/contexts/feedback';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { isTransient } from '@/services/apiError';
+import { i18n } from '@/services/i18n';
 import { useMicrophone, type Take } from '@/services/microphone';
 import { uploadPatiently, type SourceFile } from '@/services/patientUpload';
 
@@ -26,6 +28,20 @@ export interface Drafting<Result> extends DraftingControl {
   fail: (error: unknown) => void;
   /** Forgets how the last draft went. */
   reset: () => void;
+  /** A recording or file has not become a draft yet, and leaving the form would lose it. */
+  isUnfinished: boolean;
+  /** Asks first if `leave` would lose one. */
+  confirmLeaving: (leave: () => void) => void;
+}
+
+function askToDropDraft(): Promise<boolean> {
+  return askToConfirm({
+    title: i18n.t('voice.unfinishedTitle'),
+    message: i18n.t('voice.unfinishedMessage'),
+    confirmLabel: i18n.t('voice.goOnWithout'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    destructive: true,
+  });
 }
 
 /** Takes words, a recording or a file through to a draft, one at a time, while the form stays usable. */
@@ -35,6 +51,7 @@ export function useDrafting<Result>(
   const location_id = useWorkplace().location.id;
   const startTake = useMicrophone();
   const [state, setState] = useState<DraftingState>({ stage: 'idle' });
+  const [hasFile, setHasFile] = useState(false);
   const running = useRef<AbortController | null>(null);
   // The form may have been edited by the time a draft arrives.
   const deliver = useRef(onDraft);
@@ -81,6 +98,7 @@ export function useDrafting<Result>(
     draft: FromUpload<Result>,
     signal: AbortSignal,
   ): Promise<FromText<Result>> {
+    setHasFile(true);
     setState({ stage: 'uploading', fraction: 0 });
     const key = await uploadPatiently(file, {
       location_id,
@@ -101,17 +119,35 @@ export function useDrafting<Result>(
   ): Promise<string> {
     if (signal.aborted) stop();
     signal.addEventListener('abort', stop);
+    setHasFile(true);
     setState({ stage: 'recording', stop });
     return file;
   }
 
+  const isBusy = !['idle', 'drafted', 'failed'].includes(state.stage);
+  const isUnfinished =
+    hasFile &&
+    (isBusy || (state.stage === 'failed' && state.retry !== undefined));
+  const cancel = (): void => running.current?.abort();
+
+  async function confirmLeaving(leave: () => void): Promise<void> {
+    if (isUnfinished && !(await askToDropDraft())) return;
+    cancel();
+    leave();
+  }
+
   return {
     state,
-    isBusy: !['idle', 'drafted', 'failed'].includes(state.stage),
-    cancel: () => running.current?.abort(),
+    isBusy,
+    isUnfinished,
+    cancel,
+    confirmLeaving: (leave) => void confirmLeaving(leave),
     fail: (error) => setState({ stage: 'failed', error }),
     reset: () => setState({ stage: 'idle' }),
-    fromText,
+    fromText(draft): void {
+      setHasFile(false);
+      fromText(draft);
+    },
     fromFile: (file, draft) =>
       void run((signal) => uploaded(file, draft, signal)),
     fromVoice: (draft) =>

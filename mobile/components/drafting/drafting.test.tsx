@@ -190,6 +190,29 @@ test('a document is refused over 10 MB before upload; a draft goes below what wa
   );
 });
 
+test.each([
+  ['POST /media', 'Publish', 'The draft is not ready'],
+  ['POST /media', 'Back', 'Discard'],
+  ['POST /ai/transcribe', 'Back', 'Discard'],
+])(
+  'while %s fails, %s asks before a recording is lost',
+  async (route, way, question) => {
+    const sent = await openForm('procedure', {
+      [route]: () => Promise.reject(noNetwork()),
+    });
+    await press('Voice note');
+    await press('Stop');
+    if (way === 'Publish')
+      for (const label of ['Title', 'Steps'])
+        fireEvent.changeText(screen.getByLabelText(label), 'Closing');
+    await press(way);
+    expect(screen.getByText(question)).toBeOnTheScreen();
+    await press('Keep editing');
+    expect(screen.getByLabelText('Steps')).toBeOnTheScreen();
+    expect(sent('POST /procedures')).toEqual([]);
+  },
+);
+
 test('a voice note becomes a procedure that is marked as spoken', async () => {
   const sent = await openForm('procedure');
   await press('Voice note');

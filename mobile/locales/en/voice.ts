@@ -20,6 +20,10 @@ export const voice = {
       'Couldn’t upload yet. The file is kept, and we keep trying while this screen is open.',
     drafting: 'Drafting…',
   },
+  unfinishedTitle: 'The draft is not ready',
+  unfinishedMessage:
+    'Your recording or file is not in the form yet, and will be lost.',
+  goOnWithout: 'Go on without it',
   replaceTitle: 'Replace your title?',
   replaceMessage: 'You wrote “{{typed}}”. The draft suggests “{{heard}}”.',
   replace: 'Replace',

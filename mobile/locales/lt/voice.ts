@@ -20,6 +20,10 @@ export const voice = {
       'Įkelti dar nepavyko. Failas išsaugotas; bandysime, kol šis langas atidarytas.',
     drafting: 'Rengiamas juodraštis…',
   },
+  unfinishedTitle: 'Juodraštis dar neparengtas',
+  unfinishedMessage:
+    'Jūsų įrašas ar failas dar neperkeltas į formą ir bus prarastas.',
+  goOnWithout: 'Apsieiti be jo',
   replaceTitle: 'Pakeisti jūsų pavadinimą?',
   replaceMessage: 'Parašėte „{{typed}}“. Juodraštyje siūloma „{{heard}}“.',
   replace: 'Pakeisti',

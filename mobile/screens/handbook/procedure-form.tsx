@@ -74,7 +74,7 @@ function ProcedureEditor({
       body_markdown: `${written}\n\n${made.body_markdown}`.trimStart(),
     });
   });
-  const release = useLeaveGuard(draft.hasChanges || drafting.isBusy);
+  const release = useLeaveGuard(draft.hasChanges || drafting.isUnfinished);
 
   const saving = useRecordSave<ProcedureFields, Procedure>({
     store: procedureStore,
@@ -94,7 +94,9 @@ function ProcedureEditor({
     const origin = saved
       ? { revision: isContested ? undefined : revision }
       : { source };
-    saving.save({ ...values, ...origin, state: 'published' });
+    drafting.confirmLeaving(() =>
+      saving.save({ ...values, ...origin, state: 'published' }),
+    );
   }
 
   return (

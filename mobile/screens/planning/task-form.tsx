@@ -61,7 +61,7 @@ function TaskEditor({
       ...(params.food_safety && { assignee_type: 'team' }),
       repeat: params.recurring || params.food_safety ? 'daily' : 'once',
     },
-    hasOtherChanges: sentence.trim() !== '' || drafting.isBusy,
+    hasOtherChanges: sentence.trim() !== '' || drafting.isUnfinished,
   });
   const { values, change } = form;
 
@@ -78,7 +78,7 @@ function TaskEditor({
         <SaveFoot
           {...form}
           label={t(saved ? 'common.save' : 'common.send')}
-          onSave={form.save}
+          onSave={() => drafting.confirmLeaving(form.save)}
         />
       }
     >
