@@ -81,6 +81,13 @@ describe('reading', () => {
     ).toEqual(DRAFT);
   });
 
+  test("a terminal's colour codes are dropped", async () => {
+    const coloured = notepad
+      .toString()
+      .replace(/\p{L}+/gu, '\x1b[1;31m$&\x1b[0m');
+    expect(await draftOf(Buffer.from(coloured))).toEqual(DRAFT);
+  });
+
   test("Word's lists, tables, bold headings and footnotes become lines", async () => {
     const file = await wordFile(
       [

@@ -4,6 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { isUtf8 } from 'node:buffer';
 import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { stripVTControlCharacters } from 'node:util';
 
 export type DocumentFault = Extract<
   keyof typeof aiRefusals,
@@ -58,7 +59,8 @@ async function extract(bytes: Buffer): Promise<DocumentText> {
     case 'rtf':
       return { fault: 'document_unreadable' };
   }
-  if (isUtf8(bytes) && !bytes.includes(0)) return { text: bytes.toString() };
+  if (isUtf8(bytes) && !bytes.includes(0))
+    return { text: stripVTControlCharacters(bytes.toString()) };
   if (type?.mime.startsWith('image/')) return { fault: 'document_no_text' };
   return {
     fault: type?.mime.startsWith('application/')
