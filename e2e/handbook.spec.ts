@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { startModelServer } from '../server/src/features/ai/testing/model-server';
 import {
   compoundFile,
   pdfFile,
 } from '../server/src/features/ai/testing/documents';
+import { addTask } from '../server/src/testing/task-fixtures';
 import { startTestServer } from '../server/src/testing/test-server';
 import {
   button,
@@ -65,6 +67,13 @@ test('check 8: Ask answers from the handbook, and says when it is not covered', 
 
   await manager.patch(`/procedures/${id}`, { state: 'draft' });
   await expect(shown(page, 'No longer in the handbook')).toBeVisible();
+
+  await manager.patch(`/procedures/${id}`, { state: 'published' });
+  await page.goto('/app/ask');
+  await expect(button(page, 'How do I close up?')).toBeVisible();
+  await expect(button(page, /allergy/)).toHaveCount(0);
+  await button(page, 'How do I close up?').click();
+  await expect(shown(page, 'Lock the back door')).toBeVisible();
 });
 
 test('a document becomes a draft that is stored on Publish, then found, edited and unpublished', async ({
@@ -171,7 +180,15 @@ test('a language model translates, and once it is dead the forms still work', as
     logTo: { write: () => undefined },
   });
   try {
-    const { manager, location } = await newCafe(server);
+    const cafe = await newCafe(server);
+    const { manager, location } = cafe;
+    const task = await addTask(cafe, {
+      title: 'Mop the hall',
+      description: 'Use hot water',
+    });
+    const comment = (body: string) =>
+      cafe.staff.post(`/tasks/${task.id}/comments`, { id: randomUUID(), body });
+    await comment('The mop is broken');
     await manager.patch('/me', { translate_lang: 'lt' });
     await manager.post('/procedures', { ...CLOSING, location_id: location.id });
     const page = await open(manager, { path: 'handbook' });
@@ -181,8 +198,15 @@ test('a language model translates, and once it is dead the forms still work', as
     await button(page, 'Show original').click();
     await expect(shown(page, '[lt]')).toHaveCount(0);
 
+    await page.goto(`/app/tasks/${task.id}`);
+    await button(page, 'Translate').click();
+    for (const text of ['Mop the hall', 'Use hot water', 'The mop is broken'])
+      await expect(shown(page, `[lt] ${text}`)).toBeVisible();
+    await comment('Found another');
+    await expect(shown(page, '[lt] Found another')).toBeVisible();
+
     await model.stop();
-    await button(page, 'Back').click();
+    await page.goto('/app/handbook');
     await ask(page, 'Where do I put the cash?');
     await expect(shown(page, 'Try again later.')).toBeVisible();
 

@@ -6,7 +6,7 @@ import type {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
-import { askHandbook } from '@/services/ai';
+import { askHandbook, findCovered } from '@/services/ai';
 import { fetchProcedure, fetchProcedures } from '@/services/handbook';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
@@ -34,6 +34,17 @@ export function useProcedure(id: string): UseQueryResult<Procedure> {
     queryFn: () => fetchProcedure(id),
     meta: { live: ['procedure.updated'] },
   });
+}
+
+/** Those of the questions that this location's handbook answers; none until that is known. */
+export function useCoveredQuestions(questions: string[]): string[] {
+  const request = { location_id: useWorkplace().location.id, questions };
+  const { data } = useQuery({
+    queryKey: ['covered', request],
+    queryFn: ({ signal }) => findCovered(request, signal),
+    meta: { live: ['procedure.updated'], persist: false },
+  });
+  return data?.questions ?? [];
 }
 
 export interface AskedQuestion {

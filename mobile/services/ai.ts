@@ -2,9 +2,11 @@ import { AI_REPLY_WITHIN_MS } from '@shift-staff/core/ai/limits';
 import type {
   AiCapabilities,
   AskReply,
+  CoveredReply,
   ProcedureDraft,
   ProcedureMaterial,
   Question,
+  QuestionList,
   TaskDraft,
   TaskSentence,
   Transcript,
@@ -44,6 +46,10 @@ export const draftProcedure = route<ProcedureMaterial, ProcedureDraft>(
   'draft_failed',
 );
 export const askHandbook = route<Question, AskReply>('ask', 'ai_unavailable');
+export const findCovered = route<QuestionList, CoveredReply>(
+  'covered',
+  'ai_unavailable',
+);
 export const translate = route<TranslationRequest, Translation>(
   'translate',
   'ai_unavailable',

@@ -5,6 +5,7 @@ import {
 import { SECOND_MS } from '../shared/time';
 
 export const QUESTION_MAX_LENGTH = 500;
+export const QUESTION_LIST_MAX = 10;
 export const RECORDING_MAX_SECONDS = 60;
 
 /** More than a minute of fast speech. */

@@ -3,6 +3,7 @@ import { PROCEDURE_BODY_MAX_LENGTH } from '../handbook/limits';
 import { id, instant, language, optionalText, text } from '../shared/schemas';
 import { ASSIGNEE_TYPES, PRIORITIES } from '../tasks/choices';
 import {
+  QUESTION_LIST_MAX,
   QUESTION_MAX_LENGTH,
   TASK_SENTENCE_MAX_LENGTH,
   TRANSLATION_MAX_LENGTH,
@@ -70,6 +71,15 @@ export const question = z.object({
   question: text(QUESTION_MAX_LENGTH),
 });
 export type Question = z.infer<typeof question>;
+
+export const questionList = z.object({
+  location_id: id,
+  questions: z.array(text(QUESTION_MAX_LENGTH)).max(QUESTION_LIST_MAX),
+});
+export type QuestionList = z.infer<typeof questionList>;
+
+export const coveredReply = z.object({ questions: z.array(z.string()) });
+export type CoveredReply = z.infer<typeof coveredReply>;
 
 const citation = z.object({ id, title: z.string() });
 export type Citation = z.infer<typeof citation>;

@@ -5,7 +5,7 @@ const WORD_MAX_LENGTH = 40;
 /**
  * English and Lithuanian endings, taken off in this order. They are matched without accents,
  * where the database's own stemmers need them, and a stem need not be a word.
- * Stored chunks hold these stems, so a change here needs a migration that rebuilds them.
+ * Stored procedures hold these stems, so a change here needs a migration that rebuilds them.
  */
 const ENDINGS: [RegExp, string][] = [
   [/^ne(?=.{3,}kite$)/, ''],

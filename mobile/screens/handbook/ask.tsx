@@ -4,21 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Exchange } from '@/components/ask/Exchange';
 import { QuestionBox } from '@/components/ask/QuestionBox';
-import {
-  EmptyState,
-  MenuGroup,
-  MenuRow,
-  PageHeader,
-  Screen,
-} from '@/components/kit';
+import { SampleQuestions } from '@/components/ask/SampleQuestions';
+import { EmptyState, PageHeader, Screen } from '@/components/kit';
 import { CONTENT, SCROLLING } from '@/components/kit/Screen';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import type { AskedQuestion } from '@/hooks/useHandbook';
 import type { ScreenProps } from '@/routes';
 import { newId } from '@/services/ids';
 import { SPACE } from '@/theme';
-
-const SAMPLES = ['closing', 'allergy', 'sick'] as const;
 
 function toAsk(text = ''): AskedQuestion[] {
   const question = text.trim().slice(0, QUESTION_MAX_LENGTH);
@@ -46,15 +39,7 @@ export function AskScreen({ route }: ScreenProps<'Ask'>): ReactElement {
               title={t('ask.introTitle')}
               message={t('ask.intro', { location: location.name })}
             />
-            <MenuGroup label={t('ask.try')}>
-              {SAMPLES.map((name) => t(`ask.samples.${name}`)).map((sample) => (
-                <MenuRow
-                  key={sample}
-                  title={sample}
-                  onPress={() => ask(sample)}
-                />
-              ))}
-            </MenuGroup>
+            <SampleQuestions onAsk={ask} />
           </>
         )}
         {asked.map((each) => (

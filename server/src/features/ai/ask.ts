@@ -1,10 +1,16 @@
+import type { Passage } from '@shift-staff/core/ai/asking/outline';
 import {
   answerByQuoting,
   notCovered,
-  type Passage,
 } from '@shift-staff/core/ai/asking/quoting';
-import { topicsOf } from '@shift-staff/core/ai/asking/topics';
-import type { AskReply, Question } from '@shift-staff/core/ai/schemas';
+import { readAll, type Reading } from '@shift-staff/core/ai/asking/reading';
+import { inquiryOf } from '@shift-staff/core/ai/asking/topics';
+import type {
+  AskReply,
+  Question,
+  QuestionList,
+} from '@shift-staff/core/ai/schemas';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Database } from '../../platform/database/database';
 import { nearestPassages, searchPassages } from '../handbook/passages';
 import type { Embedder } from './embedder';
@@ -19,14 +25,35 @@ export type Answerer = (
   signal: AbortSignal,
 ) => Promise<AskReply>;
 
+async function readingsFor(
+  db: Database,
+  { location_id, question }: Question,
+): Promise<Reading[]> {
+  const inquiry = inquiryOf(question);
+  return readAll(
+    inquiry,
+    await searchPassages(db, location_id, inquiry.topics),
+  );
+}
+
 export function quotingAnswerer(db: Database): Answerer {
-  return async ({ location_id, question }) => {
-    const topics = topicsOf(question);
-    return answerByQuoting(
-      topics,
-      await searchPassages(db, location_id, topics),
+  return async (asked) => answerByQuoting(await readingsFor(db, asked));
+}
+
+/** Those of the questions that the handbook's own words answer. No model is asked, since this must be quick. */
+export async function coveredQuestions(
+  db: Database,
+  { location_id, questions }: QuestionList,
+): Promise<string[]> {
+  const covered = [];
+  for (const question of questions) {
+    const { answer } = answerByQuoting(
+      await readingsFor(db, { location_id, question }),
     );
-  };
+    if (answer !== null) covered.push(question);
+    await nextTurn();
+  }
+  return covered;
 }
 
 export function modelAnswerer(
@@ -51,10 +78,9 @@ export function modelAnswerer(
   }
 
   return async (asked, signal) => {
-    const topics = topicsOf(asked.question);
-    const findings = await searchPassages(db, asked.location_id, topics);
+    const readings = await readingsFor(db, asked);
     const found = [
-      ...findings.passages.slice(0, PASSAGES_FOR_MODEL),
+      ...readings.slice(0, PASSAGES_FOR_MODEL).map(({ passage }) => passage),
       ...(await byMeaning(asked, signal)),
     ];
     const passages = [
@@ -65,6 +91,6 @@ export function modelAnswerer(
     const answer =
       passages.length > 0 &&
       (await answerByModel(chat, asked.question, passages, signal));
-    return answer || notCovered(topics, findings);
+    return answer || notCovered(readings);
   };
 }

@@ -1,9 +1,11 @@
 import {
   aiCapabilities,
   askReply,
+  coveredReply,
   procedureDraft,
   procedureMaterial,
   question,
+  questionList,
   taskDraft,
   taskSentence,
   transcript,
@@ -16,6 +18,7 @@ import { requireRole } from '../../platform/access';
 import type { Services } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
 import { PROCEDURE_BODY_LIMIT } from '../handbook/routes';
+import { coveredQuestions } from './ask';
 import { Assistant } from './assistant';
 import { capabilitiesOf, enginesFrom } from './engines';
 
@@ -98,6 +101,23 @@ export function aiRoutes(api: Api, services: Services): void {
       },
     },
     ({ actor, body }) => assistant.ask(actor, body),
+  );
+
+  api.post(
+    '/ai/covered',
+    {
+      schema: {
+        summary:
+          "Which of these questions the location's published procedures answer",
+        ...FOR_STAFF,
+        body: questionList,
+        response: { 200: coveredReply },
+      },
+    },
+    async ({ actor, body }) => {
+      requireRole(actor, body.location_id, 'staff');
+      return { questions: await coveredQuestions(services.db, body) };
+    },
   );
 
   api.post(

@@ -5,6 +5,7 @@ import { outcome } from '../../testing/client';
 import { newCafe, vilnius } from '../../testing/fixtures';
 import { upload } from '../../testing/task-fixtures';
 import { startTestServer } from '../../testing/test-server';
+import { refreshTerms } from '../handbook/passage-terms';
 import { SAMPLE_PROCEDURES } from '../handbook/sample-procedures';
 import { capabilitiesOf, enginesFrom, whatIsOff } from './engines';
 import { aiOf } from './testing/requests';
@@ -106,6 +107,9 @@ describe('Ask', () => {
     ],
     ['kur rasti gesintuva', 'Pirmoji pagalba ir gaisras', 'prie galinių durų'],
     ['Kada skalbiamos prijuostės?', 'Apranga ir higiena', 'penktadieniais'],
+    ['Kaip uždaryti po darbo?', 'Closing the café', 'Set the alarm'],
+    ['I scalded my hand', 'Pirmoji pagalba ir gaisras', 'Nudegimą'],
+    ['wheres the alergen folder', 'Allergies', 'under the till'],
   ])('"%s" is answered from "%s"', async (question, title, quote) => {
     expect((await staff.ask(question)).body).toEqual({
       answer: expect.stringContaining(quote),
@@ -134,6 +138,33 @@ describe('Ask', () => {
     );
     for (const question of ['What if there is a fire?', 'Kur yra kasa?'])
       expect((await here.ask(question)).body).toEqual({ answer: null });
+  });
+
+  test('only questions that the handbook answers are offered', async () => {
+    const covered = [
+      'Ką daryti uždarant?',
+      'Ką daryti, jei klientas alergiškas?',
+      'Ką daryti susirgus?',
+    ];
+    const questions = ['When is payday?', ...covered];
+    expect((await staff.post('covered', { questions })).body).toEqual({
+      questions: covered,
+    });
+  });
+
+  test('passages stored under an older vocabulary are found again after a start', async () => {
+    await server.sql(
+      "update procedure_chunks set stems = 'gesintuv', title_stems = ''",
+    );
+    await refreshTerms(server.services);
+    expect(
+      (await staff.ask('Where is the extinguisher?')).body.answer,
+    ).toContain('prie galinių durų');
+    expect(
+      await server.sql(
+        "select id from procedure_chunks where stems = 'gesintuv'",
+      ),
+    ).toEqual([]);
   });
 
   test('a refusal lists near matches', async () => {

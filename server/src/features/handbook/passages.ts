@@ -1,4 +1,5 @@
-import type { Findings, Passage } from '@shift-staff/core/ai/asking/quoting';
+import type { Passage } from '@shift-staff/core/ai/asking/outline';
+import { isSearchable, type Match } from '@shift-staff/core/ai/asking/terms';
 import type { Topic } from '@shift-staff/core/ai/asking/topics';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database, Db } from '../../platform/database/database';
@@ -8,16 +9,16 @@ import {
   procedures,
 } from '../../platform/database/tables/handbook';
 
-const byTopics = statement<Passage & { mentions: number[] }>(
+/** Each is a pass over the handbook, and lighter ones hardly change what is found. */
+const TOPICS_SEARCHED = 5;
+
+const byTopics = statement<Passage>(
   'passages_by_topics',
   `with topics as materialized (
-     select * from unnest($2::tsquery[], $3::tsquery[], $4::float8[])
-       with ordinality as topic(own, any_form, weight, at)
+     select * from unnest($2::tsquery[], $3::float8[]) with ordinality as topic(terms, weight, at)
    ), hits as materialized (
-     select c.id, t.at, t.weight * (
-         case when c.stems @@ t.own then 1 else 0.8::float8 end +
-         case when c.title_stems @@ t.any_form then 0.2::float8 else 0 end) as credit
-     from procedure_chunks c join topics t on c.stems @@ t.any_form
+     select c.id, t.at, t.weight * case when c.title_stems @@ t.terms then 1.3::float8 else 1 end as credit
+     from procedure_chunks c join topics t on c.stems @@ t.terms
      where c.location_id = $1
    ), counts as (
      select at, count(*) as mentions from hits group by at
@@ -25,25 +26,31 @@ const byTopics = statement<Passage & { mentions: number[] }>(
      select id, sum(credit / ln(mentions + 8)) as score
      from hits join counts using (at) group by id order by score desc limit 16
    )
-   select c.procedure_id, p.title, c.text,
-     array(select coalesce(mentions, 0)::int from topics left join counts using (at) order by at) as mentions
+   select c.procedure_id, p.title, c.text
    from best join procedure_chunks c using (id) join procedures p on p.id = c.procedure_id
-   order by score desc, p.sort_title, c.position`,
+   order by p.sort_title, p.id, c.position`,
 );
 
-/** The published passages that speak of the most topics, best first. */
-export async function searchPassages(
+function toTsQuery({ matches, parts }: Topic): string {
+  const anyOf = (list: Match[]): string =>
+    `(${[...new Set(list.map(([term]) => term))].filter(isSearchable).join(' | ')})`;
+  return [anyOf(matches), parts.map(anyOf).join(' & ')]
+    .filter(Boolean)
+    .join(' | ');
+}
+
+/** The published passages that speak of the most topics, in the handbook's order. */
+export function searchPassages(
   db: Database,
   locationId: string,
   topics: Topic[],
-): Promise<Findings> {
-  const passages = await byTopics(db, [
+): Promise<Passage[]> {
+  const weightiest = topics.slice(0, TOPICS_SEARCHED);
+  return byTopics(db, [
     locationId,
-    topics.map(({ stem }) => stem),
-    topics.map(({ stem, alternatives }) => [stem, ...alternatives].join(' | ')),
-    topics.map(({ weight }) => weight),
+    weightiest.map(toTsQuery),
+    weightiest.map(({ weight }) => weight),
   ]);
-  return { passages, mentions: passages[0]?.mentions ?? [] };
 }
 
 const { procedure_id, text, embedding, embedding_model } = procedureChunks;

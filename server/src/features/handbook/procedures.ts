@@ -23,6 +23,7 @@ import {
 import type { Services } from '../../platform/feature';
 import { publish } from '../../platform/live/events';
 import { found, Refusal } from '../../platform/refusal';
+import { termColumns } from './passage-terms';
 
 const EXCERPT_MAX_LENGTH = 140;
 /** Keeps a cursor short whatever letters the title has. */
@@ -62,8 +63,7 @@ async function rebuildChunks(tx: Db, procedure: Procedure): Promise<void> {
       location_id,
       position,
       text,
-      title_stems: stemsOf(title),
-      stems: stemsOf(`${title} ${text}`),
+      ...termColumns({ title, text }),
     })),
   );
 }

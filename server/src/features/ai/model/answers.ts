@@ -1,4 +1,5 @@
-import { citationsOf, type Passage } from '@shift-staff/core/ai/asking/quoting';
+import type { Passage } from '@shift-staff/core/ai/asking/outline';
+import { citationsOf } from '@shift-staff/core/ai/asking/quoting';
 import type { AskReply } from '@shift-staff/core/ai/schemas';
 import { toBlocks } from '@shift-staff/core/handbook/blocks';
 import { z } from 'zod';

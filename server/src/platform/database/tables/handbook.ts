@@ -5,7 +5,7 @@ import type {
 import { customType, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
-/** A `tsvector` written from stems, which hold only letters and digits. */
+/** A `tsvector` written from stems, which hold only letters, digits and `_`. */
 const stemSet = customType<{ data: Set<string>; driverData: string }>({
   dataType: () => 'tsvector',
   toDriver: (stems) => [...stems].join(' '),

@@ -1,0 +1,73 @@
+import type { Block } from '../../handbook/blocks';
+import { bestOf, type Evidence, evidenceIn } from './evidence';
+import { outlineOf, type Passage } from './outline';
+import { CLEAR_CREDIT, type Score, score } from './scoring';
+import type { Inquiry } from './topics';
+
+/** How fast a topic loses weight as more procedures mention it. */
+const COMMONNESS = 0.15;
+/** With this share of the question in its title or headings, a passage is quoted whole. */
+const WHOLE_PASSAGE_SHARE = 0.3;
+
+export interface Reading {
+  passage: Passage;
+  confidence: number;
+  quote: Block[];
+}
+
+type Candidate = Evidence & { passage: Passage };
+
+function weightsOf({ topics }: Inquiry, candidates: Candidate[]): number[] {
+  return topics.map(({ weight }, at) => {
+    const procedures = new Set(
+      candidates
+        .filter(({ whole }) => (whole[at] ?? 0) >= CLEAR_CREDIT)
+        .map(({ passage }) => passage.procedure_id),
+    );
+    return weight / (1 + COMMONNESS * Math.log(procedures.size || 1));
+  });
+}
+
+function toReading(
+  { passage, sentences }: Candidate,
+  { confidences, subjectShare }: Score,
+): Reading {
+  const confidence = Math.max(...confidences);
+  const quoted = sentences.filter(
+    ({ block }, at) =>
+      subjectShare >= WHOLE_PASSAGE_SHARE ||
+      confidences[at] === confidence ||
+      block.kind === 'heading',
+  );
+  return {
+    passage,
+    confidence,
+    quote: [...new Set(quoted.map(({ block }) => block))],
+  };
+}
+
+/** Likeliest answer first. */
+export function readAll(inquiry: Inquiry, passages: Passage[]): Reading[] {
+  if (inquiry.topics.length === 0) return [];
+  const candidates = passages.map((passage) => ({
+    passage,
+    ...evidenceIn(outlineOf(passage), inquiry),
+  }));
+  const weights = weightsOf(inquiry, candidates);
+  return candidates
+    .map((candidate) => {
+      const procedure = bestOf(
+        candidates
+          .filter(
+            ({ passage }) =>
+              passage.procedure_id === candidate.passage.procedure_id,
+          )
+          .map(({ whole }) => whole),
+      );
+      return toReading(
+        candidate,
+        score(inquiry, weights, candidate, procedure),
+      );
+    })
+    .sort((a, b) => b.confidence - a.confidence);
+}
