@@ -53,8 +53,9 @@ async function reencode(bytes: Buffer): Promise<Photo> {
   }
   fitWithin(image, PHOTO_MAX_SIDE).flatten({ background: 'white' });
   for (const quality of QUALITIES) {
+    // Optimised coding saves a twentieth, but each worker thread keeps the memory that it took.
     const full = await image
-      .jpeg({ quality })
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer()
       .catch(refuseAsDamaged);
     if (full.length >= MEDIA_MAX_BYTES.photo) continue;
