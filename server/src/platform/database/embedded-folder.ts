@@ -5,7 +5,8 @@ import path from 'node:path';
 import { makeFolder, storageFailure, syncPath } from '../files/disk';
 import { packagePath } from '../paths';
 import type { Connection } from './database';
-import { connectEngine, startEngine } from './embedded';
+import { connectEngine } from './embedded';
+import { startEngine } from './embedded-engine';
 import { lockFolder } from './folder-lock';
 
 /** Made by the build, since unpacking it takes a fraction of initdb's time and memory. */

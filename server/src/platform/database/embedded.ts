@@ -4,8 +4,6 @@ import { databaseOn, type Connection, type Listener } from './database';
 import { EmbeddedSocket } from './embedded-socket';
 import { upkeepJobs } from './embedded-upkeep';
 
-export { startEngine } from './embedded-engine';
-
 const cannotRestart = (): Promise<never> =>
   Promise.reject(new Error('A database in memory cannot restart'));
 
