@@ -169,6 +169,18 @@ export async function tours(
       press(foodSafety.logCheck),
     ],
     ['cleaning', 'food-safety', choose(foodSafety.logs.cleaning)],
+    [
+      'cleaning-done',
+      'food-safety',
+      choose(foodSafety.logs.cleaning),
+      choose(foodSafety.done),
+    ],
+    [
+      'cleaning-schedules',
+      'food-safety',
+      choose(foodSafety.logs.cleaning),
+      choose(foodSafety.schedules),
+    ],
     ['new-procedure', 'procedure-form'],
     ['more', 'more'],
     ['reports', 'reports'],

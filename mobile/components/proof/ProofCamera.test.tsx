@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import { NOW, openApp, pass } from '@/testing/app';
 import { disk as mockDisk, Paths } from '@/testing/fakeDisk';
-import { noNetwork, type Handlers } from '@/testing/fakeServer';
+import { FakeSocket, noNetwork, type Handlers } from '@/testing/fakeServer';
 import { agendaOf, task } from '@/testing/tasks';
 
 const MB = 1024 * 1024;
@@ -144,6 +144,34 @@ test('a small picture is not enlarged', async () => {
   await openCamera(true);
   await press('Take the picture');
   expect(mockSaved).toEqual([{ width: 800, height: 600, format: 'jpeg' }]);
+});
+
+test('an old copy of a task keeps its photo, and a send-back drops it', async () => {
+  let attempt = 2;
+  async function become(next: number) {
+    attempt = next;
+    FakeSocket.all
+      .at(-1)!
+      .hear({
+        type: 'task.updated',
+        location_id: task.location_id,
+        id: task.id,
+      });
+    await pass(2000);
+    await pass();
+  }
+  const kept = () =>
+    [...mockDisk.keys()].filter((uri) => uri.includes('/unsent/'));
+  Object.assign(mockPhone, { width: 800, height: 600 });
+  await openCamera(true, { 'GET /tasks/fryer': () => ({ ...task, attempt }) });
+  await press('Take the picture');
+  await press('Use photo');
+
+  await become(1);
+  expect(screen.getByText('Take photo')).toBeTruthy();
+  expect(kept()).toHaveLength(1);
+  await become(3);
+  expect(kept()).toEqual([]);
 });
 
 test('a denied camera leads to the settings', async () => {
