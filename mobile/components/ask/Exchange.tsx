@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProcedureText } from '@/components/handbook/ProcedureText';
 import {
-  Button,
   Card,
+  Icon,
   Note,
   Row,
   Spinner,
   Stack,
   Text,
+  Touch,
 } from '@/components/kit';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAnswer, type AskedQuestion } from '@/hooks/useHandbook';
@@ -30,15 +31,17 @@ function Citations({
     <View style={styles.citations}>
       <Text variant="caption">{label}</Text>
       {procedures.map(({ id, title }) => (
-        <Row key={id}>
-          <Button
-            variant="link"
-            icon="book-open"
-            label={title}
-            style={styles.citation}
-            onPress={() => navigation.navigate('Procedure', { id })}
-          />
-        </Row>
+        <Touch
+          key={id}
+          aria-label={title}
+          style={styles.citation}
+          onPress={() => navigation.navigate('Procedure', { id })}
+        >
+          <Icon name="book-open" color="link" size={16} />
+          <Text variant="label" color="link" style={styles.title}>
+            {title}
+          </Text>
+        </Touch>
       ))}
     </View>
   );
@@ -113,5 +116,6 @@ const useStyles = themed((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  citation: { flexShrink: 1 },
+  citation: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
 }));

@@ -49,6 +49,29 @@ describe('answers', () => {
   );
 });
 
+test('a line that introduces a list is quoted with it', () => {
+  const text =
+    'If a fridge is too warm:\n- Shut the door.\n- Phone Ona.\nSign the sheet.';
+  const passages = [{ procedure_id: '1', title: 'Checks', text }];
+  const [reading] = readAll(inquiryOf('The fridge is warm'), passages);
+  expect(reading!.quote.map((block) => block.text)).toEqual([
+    'If a fridge is too warm:',
+    'Shut the door.',
+    'Phone Ona.',
+  ]);
+});
+
+test('the first part of a long procedure shows that more follows', () => {
+  const passages = ['1. Mop.', '2. Count the cash.'].map((text) => ({
+    procedure_id: '1',
+    title: 'Closing',
+    text,
+  }));
+  expect(
+    answerByQuoting(readAll(inquiryOf('How do I close?'), passages)).answer,
+  ).toBe('1. Mop.\n\n…');
+});
+
 describe('refuses', () => {
   test.each([
     [

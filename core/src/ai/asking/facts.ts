@@ -68,7 +68,7 @@ const FACTS: Record<string, Fact> = {
       'kiek (?:~ )?dienu',
     ),
     given: anyOf(
-      `(?<!(?:pries|iki) \\d*)${NUMBER} (?:~ )?${UNIT}(?!.{0,4}(?:notice|ahead|in advance|before|iki))`,
+      `(?<!(?:pries|iki) \\d*)${NUMBER} (?:~ )?(?:days?|weeks?|dien~|savai~)(?!.{0,4}(?:notice|ahead|in advance|before|iki))`,
     ),
   },
   frequency: {
@@ -79,7 +79,10 @@ const FACTS: Record<string, Fact> = {
     given: anyOf(REPEATED),
   },
   clockTime: {
-    asked: anyOf('what time', 'kelinta(?! dien)|kelintos|(?:iki|nuo) keliu'),
+    asked: anyOf(
+      'what time',
+      'kelinta (?:valand~|reikia|turi~|~ame?)|kelintos|(?:iki|nuo) keliu',
+    ),
     given: anyOf(CLOCK),
   },
   price: {

@@ -1,12 +1,14 @@
-import { toMarkdown } from '../../handbook/blocks';
+import { type Block, toMarkdown } from '../../handbook/blocks';
 import type { AskReply, Citation } from '../schemas';
 import type { Passage } from './outline';
 import type { Reading } from './reading';
 
 /** The confidence that it takes to answer, and to be listed as near. A wrong quote is worse than none. */
-const ANSWERS = 0.6;
-const IS_NEAR = 0.3;
+const ANSWERS = 0.61;
+const IS_NEAR = 0.2;
 const NEAR_MAX = 3;
+const AS_GOOD = 0.1;
+const MORE: Block = { kind: 'paragraph', text: '…' };
 
 export function citationsOf(passages: Passage[]): Citation[] {
   const titles = new Map(
@@ -26,8 +28,16 @@ export function notCovered(readings: Reading[]): AskReply {
 
 /** Answers in the procedure's own words, or not at all. */
 export function answerByQuoting(readings: Reading[]): AskReply {
-  const [best] = readings;
-  return best && best.confidence >= ANSWERS
-    ? { answer: toMarkdown(best.quote), sources: citationsOf([best.passage]) }
-    : notCovered(readings);
+  const [best, ...rest] = readings;
+  if (!best || best.confidence < ANSWERS) return notCovered(readings);
+  // The rest of a long procedure answers as well, and its first steps must not pass for all of them.
+  const goesOn = rest.some(
+    ({ passage, confidence }) =>
+      passage.procedure_id === best.passage.procedure_id &&
+      confidence >= best.confidence - AS_GOOD,
+  );
+  return {
+    answer: toMarkdown(goesOn ? [...best.quote, MORE] : best.quote),
+    sources: citationsOf([best.passage]),
+  };
 }

@@ -1,4 +1,4 @@
-import type { Block } from '../../handbook/blocks';
+import { type Block, isListItem } from '../../handbook/blocks';
 import { bestOf, type Evidence, evidenceIn } from './evidence';
 import { outlineOf, type Passage } from './outline';
 import { CLEAR_CREDIT, type Score, score } from './scoring';
@@ -28,21 +28,32 @@ function weightsOf({ topics }: Inquiry, candidates: Candidate[]): number[] {
   });
 }
 
+/** A line that ends in a colon says nothing without the list below it. */
+function withTheirLists(chosen: Set<Block>, blocks: Block[]): Block[] {
+  let isInList = false;
+  return blocks.filter((block) => {
+    const follows = isInList && isListItem(block);
+    isInList = follows || (chosen.has(block) && block.text.endsWith(':'));
+    return follows || chosen.has(block);
+  });
+}
+
 function toReading(
   { passage, sentences }: Candidate,
   { confidences, subjectShare }: Score,
 ): Reading {
   const confidence = Math.max(...confidences);
-  const quoted = sentences.filter(
-    ({ block }, at) =>
+  const blocks = sentences.map(({ block }) => block);
+  const chosen = blocks.filter(
+    ({ kind }, at) =>
       subjectShare >= WHOLE_PASSAGE_SHARE ||
       confidences[at] === confidence ||
-      block.kind === 'heading',
+      kind === 'heading',
   );
   return {
     passage,
     confidence,
-    quote: [...new Set(quoted.map(({ block }) => block))],
+    quote: withTheirLists(new Set(chosen), [...new Set(blocks)]),
   };
 }
 

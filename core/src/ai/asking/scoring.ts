@@ -18,6 +18,12 @@ const SCORING = {
   inPassing: 0.15,
   /** For a passage that is about another field of work. */
   misfit: 0.12,
+  /** For a question of method, as far as the title does not name it. */
+  method: 0.18,
+  /** For each light word that the passage also has, up to two. */
+  support: 0.05,
+  /** For each topic beyond the second, up to four, since a longer question always has some to spare. */
+  length: 0.025,
   /** For a title or heading that names the topics. */
   subject: 0.2,
   /** The cost left to the details of a situation: a burn is a burn, from a kettle or an oven. */
@@ -32,6 +38,7 @@ const SCORING = {
 
 /** From this credit up, a text clearly speaks of a topic. */
 export const CLEAR_CREDIT = 0.7;
+const LIGHT_WEIGHT = 0.5;
 
 export interface Score {
   /** For each sentence, from about 0 to 1: how surely it answers the question. */
@@ -61,6 +68,27 @@ function costsOf(
   });
 }
 
+/** What speaks for or against a passage as a whole, beside its sentences. */
+function standingOf(
+  { topics, fact, asksHow }: Inquiry,
+  { whole, fit }: Evidence,
+  subjectShare: number,
+): number {
+  const isInPassing =
+    !fact && subjectShare === 0 && !topics.some(({ isSpecific }) => isSpecific);
+  const supporting = topics.filter(
+    ({ weight }, at) => weight < LIGHT_WEIGHT && whole[at],
+  );
+  return (
+    SCORING.subject * subjectShare +
+    SCORING.support * Math.min(supporting.length, 2) +
+    SCORING.length * Math.min(topics.length - 2, 4) -
+    SCORING.method * Number(asksHow) * (1 - subjectShare) -
+    SCORING.misfit * (1 - fit) -
+    SCORING.inPassing * Number(isInPassing)
+  );
+}
+
 /** Weighs what each sentence has of the question against what it lacks. */
 export function score(
   inquiry: Inquiry,
@@ -68,7 +96,6 @@ export function score(
   evidence: Evidence,
   procedure: Credits,
 ): Score {
-  const { topics, fact } = inquiry;
   const weighed = (credits: Credits): number =>
     total(weights.map((weight, at) => weight * (credits[at] ?? 0)));
   const costs = costsOf(inquiry, evidence);
@@ -76,13 +103,8 @@ export function score(
     ...costs.map((cost, at) => (procedure[at] ? 0 : cost)),
   );
   const subjectShare = weighed(evidence.subject) / total(weights);
-  const isInPassing =
-    !fact && subjectShare === 0 && !topics.some(({ isSpecific }) => isSpecific);
   const forPassage =
-    SCORING.subject * subjectShare -
-    SCORING.misfit * (1 - evidence.fit) -
-    SCORING.silence * silence -
-    SCORING.inPassing * Number(isInPassing);
+    standingOf(inquiry, evidence, subjectShare) - SCORING.silence * silence;
 
   const confidences = evidence.sentences.map(
     ({ credits: near, factCredit }) => {
@@ -91,7 +113,7 @@ export function score(
       const missed = total(
         costs.map((cost, at) => cost * (1 - (credits[at] ?? 0))),
       );
-      const noFact = fact ? SCORING.noFact * (1 - factCredit) : 0;
+      const noFact = inquiry.fact ? SCORING.noFact * (1 - factCredit) : 0;
       return found / (found + missed + SCORING.doubt) - noFact + forPassage;
     },
   );

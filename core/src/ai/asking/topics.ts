@@ -8,6 +8,7 @@ import { corrected } from './words/spelling';
 
 const TOPICS_MAX = 16;
 const CORRECTIONS_MAX = 3;
+const ASKS_HOW = /^(?:how (?:do|to|should|can)|kaip)\b/;
 const ASKS_DIRECTLY =
   /^(?!.*\b(?:if|jei|jeigu|kai)\b)(?:how|whats?|wheres?|when|which|who|why|can|could|do|does|is|are|am|should|will|ar|kaip|kur|kada|kas|ka|kam|kiek|kok\w+)\b/;
 
@@ -42,6 +43,8 @@ export interface Inquiry {
   fact?: Fact;
   /** It tells what happened, where others ask one exact thing. */
   isStory: boolean;
+  /** It asks for a method, which a mention of the same things does not give. */
+  asksHow: boolean;
 }
 
 /** One for each sense of the word. */
@@ -107,9 +110,12 @@ export function inquiryOf(question: string): Inquiry {
     })
     .sort((a, b) => b.weight - a.weight)
     .slice(0, TOPICS_MAX);
+  const fact = factAskedBy(question);
+  const plain = wordsOf(question).join(' ');
   return {
     topics,
-    fact: factAskedBy(question),
-    isStory: !ASKS_DIRECTLY.test(wordsOf(question).join(' ')),
+    fact,
+    isStory: !ASKS_DIRECTLY.test(plain),
+    asksHow: !fact && ASKS_HOW.test(plain),
   };
 }

@@ -10,7 +10,7 @@ dry | džiovin- sausas sausin-
 open opening open_up start_of_day | atidar- atsidar- atver- darbo_pradžia dienos_pradžia + morning
 close closing shut close_up close_down closedown last_one_out last_to_leave after_work end_of_day end_of_night end_of_the_day end_of_the_night | uždar- užsidar- po_darbo darbo_pabaiga dienos_pabaiga + evening
 enclosed | =uždarus =uždara =uždari =uždaros =uždarais =uždaras =uždaroje =uždarame
-lock lock_up padlock | užrakin- rakin- spyna > close
+lock lock_up padlock | užrakin- rakin- spyna > close + evening
 unlock get_in let_in | atrakin- > open
 discard throw threw thrown throw_away throw_out dispose disposal toss chuck bin dump get_rid write_off wastage | mes- met- išpil- utilizuo- utilizav- nuraš- > waste
 store storage put_away stow | sandėliuo- sandėliav- saug- laikymas > keep
@@ -21,14 +21,14 @@ measure probe reading | matuo- matav- rodmuo rodmenys > check
 order reorder ordering | užsak-
 buy bought purchase shopping | pirk- perk- įsigy- pirkinys
 sell sold sale | parduo- parduod- pardav- prekiau- prekiav- prekyba
-pay paid payment | mok- atsiskait- mokėjimas
+pay paid payment | mok- atsiskait- mokėjimas apmok-
 refuse reject decline turn_away send_back deny turn_down send_back refusal | atsisak- atmes- atmet- nepriim- > accept
 cancel cancellation void undo reverse call_off | atšauk- anuliuo- anuliav- naikin- ištrin- atšauk-
 !return give_back bring_back brought_back take_back send_back hand_back | grąžin- priimti_atgal priimam_atgal atnešė_atgal
 sign signature | pasiraš- parašas
 print printout reprint | spausdin-
 scan scanner barcode | skenuo- skenav- skaitytuvas brūkšninis
-broken broke break_down breakdown faulty fault malfunction not_working isnt_working doesnt_work wont_work stopped_working stop_working out_of_order fail failure dead died crash crashed freeze_up offline is_down goes_down went_down wont_start wont_turn_on playing_up acting_up jam jammed stuck still_down wont_connect not_connecting not_turning_on wont_print not_printing no_signal error_message error_code gone_down frozen_screen not_responding wont_read stopped | gedimas ged- gend- ges- neveik- nebeveik- strig- string- nedirb- neįsijung- lūž- sutrik- trikdžiai neveikiantis užlūž- pakib- nepriima
+broken broke break_down breakdown faulty fault malfunction not_working isnt_working doesnt_work wont_work stopped_working stop_working out_of_order fail failure dead died crash crashed freeze_up offline is_down goes_down went_down wont_start wont_turn_on playing_up acting_up jam jammed stuck still_down wont_connect not_connecting not_turning_on wont_print not_printing no_signal error_message error_code gone_down frozen_screen not_responding wont_read stopped | gedimas ged- gend- neveik- nebeveik- strig- string- nedirb- neįsijung- lūž- sutrik- trikdžiai neveikiantis užlūž- pakib- suges- lauž-
 !damaged damage dent dented torn rip ripped crushed squashed defective defect faulty scratched bashed | pažeis- pažeid- sugadin- gadin- brokas brokuotas įplyš- suplyš- plyš- lankst- defektas nekokybiškas > broken
 !smash smashed shatter shattered crack cracked chipped breakage shard broke broken break_glass | duž- dūž- dauž- šukė skil- > damaged
 repair fix mend technician engineer maintenance mechanic servicing plumber electrician | tais- remont- remontas meistras servisas technikas santechnikas elektrikas + broken
@@ -52,7 +52,7 @@ split share divide pool distribute separate | dalin- dalij- dal- skirst- atskira
 sort recycle recycling | rūšiuo- rūšiav- perdirb- > waste
 rotate rotation fifo oldest | rotacija seniausias + stock
 restock replenish stock_up face_up | papild- + stock
-greet greeting welcome hello smile | sveikin- pasitik- pasitink- šypso-
+greet greeting welcome smile | sveikin- pasitik- pasitink- šypso-
 apologise apologize apology | atsipraš- + complaint
 recommend suggest upsell | rekomenduo-
 taste sample tasting | ragau- ragav- skonis degustacija

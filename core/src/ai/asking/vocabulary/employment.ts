@@ -5,8 +5,8 @@ clock_in clock_out clock clocking punch timesheet sign_in sign_out time_clock | 
 !late lateness delay delayed overslept oversleep on_time punctual running_behind held_up behind_schedule miss_bus missed_bus missed_train stuck_in_traffic slept_in | vėl- vėluo- vėlav- pramieg- nespė- =laiku kamštyje stoviu_kamštyje
 !absence absent no_show cant_come cant_make_it cant_work miss_shift not_coming didnt_show hasnt_turned_up | neatvyk- neatei- neatėj- pravaikšta negaliu_ateiti negalėsiu_ateiti negaliu_dirbti negalėsiu_dirbti > sick swap
 !sick ill illness unwell sickness poorly not_well off_sick feel_rough feel_awful feeling_rough under_the_weather not_feeling_well dont_feel_well feel_bad | liga serg- sirg- negaluo- negalav- blogai_jaučiuosi prastai_jaučiuosi sveikata nesveikuo- prasta_savijauta jaučiuosi_blogai jaučiuosi_prastai blogai_jaučiasi
-!fever flu cough covid sore_throat headache migraine a_cold runny_nose a_temperature virus infection | karščiuo- karščiav- gripas kosulys kos- sloga peršal- gerklė virusas kovidas turiu_temperatūros > sick
-!vomit throw_up threw_up thrown_up puke nausea nauseous diarrhoea diarrhea stomach tummy stomach_bug norovirus food_poisoning | vem- vėm- viduriuo- viduriav- pykin- pilvas skrandis apsinuodij- > sick
+!fever flu cough covid sore_throat headache migraine a_cold runny_nose a_temperature virus infection | karščiuo- karščiav- gripas kosulys kos- sloga peršal- gerklė virusas kovidas turiu_temperatūros skauda_gerklę skauda_galvą > sick
+!vomit throw_up threw_up thrown_up puke nausea nauseous diarrhoea diarrhea stomach tummy stomach_bug norovirus food_poisoning stomach_upset upset_stomach upset_tummy | vem- vėm- viduriuo- viduriav- pykin- pilvas skrandis apsinuodij- skauda_pilvą virškinimas > sick
 symptom | simptomas > sick
 sick_note doctor_note medical_certificate fit_note certificate | nedarbingumas biuletenis pažyma + sick doctor
 doctor gp dentist hospital appointment | gydytojas daktaras odontologas ligoninė medikas
@@ -29,7 +29,7 @@ contract | sutartis
 resign resignation quit notice_period hand_in_notice | išeiti_iš_darbo atsistatydin-
 dismissal dismiss fired sacked disciplinary penalty | atleis- atleid- nuobauda bauda drausminis
 probation trial_period | bandomasis
-training train course induction onboarding trainee new_starter first_day newcomer learn | mokymai apmok- kursai naujokas instruktažas praktikantas
+training train course induction onboarding trainee new_starter first_day newcomer learn | mokymai kursai naujokas instruktažas praktikantas apmokymas
 promoted career | paaukštin- karjera
 hiring vacancy cv recruit applicant | įdarbin- cv kandidatas
 union | profsąjunga
@@ -40,7 +40,7 @@ apron | prijuostė + uniform
 shirt tshirt polo hoodie sweater jumper blouse | marškinėliai marškiniai džemperis megztinis palaidinė + uniform
 trousers jeans pants shorts skirt leggings joggers | kelnės džinsai šortai sijonas tamprės + uniform
 shoes shoe footwear closed_shoes closed_toe non_slip_shoes | batai avalynė + uniform
-trainers sneakers sandals flip_flops heels boots crocs open_toe open_toed | sportbačiai kedai basutės šlepetės aukštakulniai > shoes
+trainers sneakers sandals flip_flops heels boots crocs open_toe open_toed | sportbačiai basutės šlepetės aukštakulniai =kedai =kedais =kedus > shoes
 hat cap hairnet hair_net | kepurė kepuraitė tinklelis galvos_apdangalas + uniform
 badge name_tag name_badge | vardinė_kortelė ženklelis + uniform
 glove | pirštinė
@@ -52,7 +52,7 @@ earring rings wedding_ring wedding_band bracelet necklace wristwatch piercing st
 nail fingernail nail_polish varnish manicure acrylics gel_nails false_nails | nagai lakas manikiūras lakuo- gelinis + uniform
 tattoo | tatuiruotė
 makeup make_up lashes | makiažas blakstienos
-perfume aftershave deodorant fragrance | kvepalai dezodorantas
+perfume aftershave deodorant fragrance | kvepalai dezodorantas kvepin- kvėpin-
 hands hand handwashing handwash | ranka + hygiene
 smoke smoking smoker cigarette cig vape vaping fag | rūk- cigaretė veipas veipin- elektroninė_cigaretė
 gum chew | kramt- guma

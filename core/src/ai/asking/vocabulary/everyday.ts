@@ -4,7 +4,7 @@ take took taken grab pick fetch collect bring brought carry pick_up | im- ėm- n
 put place set stick belong | dė- ded- padė- paded- stat-
 give gave given hand offer provide | duo- duod- dav- siūl-
 receive obtain entitled | gau- gaun- gav- priklaus-
-use usage | naudo-
+use usage spend spent | naudo-
 make made create | padar- gamin-
 come came arrive arrival turn_up show_up walk enter visit reach come_up pop_in | atei- atein- atėj- atvyk- atvykst- užei- užein- užėj- atvažiuo- atvažiav- pasiek- ves- ved-
 head move run ran step travel drive drove | ei- ein- ėj- vyk- vykst- važiuo- bėg- kelti perkel- vairuo-
@@ -12,8 +12,8 @@ say said tell told mention talk speak spoke explain claim insist reckon describe
 ask request demand wish book arrange | praš- klaus- reikal- pageidau- teirau-
 see saw seen look notice spot seem appear watch realise realize hear heard catch caught listen | mat- mač- žiūr- pasteb- steb- atrod- gird- jaut- jut-
 think thought feel felt believe suspect guess sure unsure wonder decide | man- galvo- jauč- jaus- jaut- įtar- spręs- sprendž-
-find found discover locate | ras- rand- rad- iešk-
-keep kept hold held stay remain stand live hang hung lie last save | laik- lik- liek- stov- kab- gul- išbū- trunk- truk- užtrunk-
+find found discover locate | rand- rad- iešk- =rasti =rasiu =rasite =rastas =rasta =rastus =surasti
+keep kept hold held stay remain stand live hang hung lie last save | laik- lik- liek- stov- kab- gul- išbū- trunk- užtrunk- =trukti =truks
 leave left | palik- paliek- išei- išein- išėj-
 start begin began beginning wake woke first_in | pradė- praded- prasid- pradžia pabud- atsikėl- =kilo =kilus
 finish end complete | baig- pabaiga galas
@@ -32,13 +32,13 @@ quick fast soon immediately straight straight_away right_away asap urgent | grei
 maximum max most limit up_to highest latest | daugiausia daugiau maksimalus riba limitas vėliausiai ilgiausiai
 minimum min least less lowest earliest | mažiausia mažiau minimalus anksčiausiai
 new fresh next another other different extra second additional | naujas kitas papildomas antras šviežias
-old previous | senas ankstesnis
+old previous used | senas ankstesnis
 first | pirmas pirmiausia
 same similar together | kartu vienodas tame pačiame pačioje pačią
 whole entire full half part rest enough lot lots loads plenty several | pilnas pusė dalis pakankamai užtenk- visiškai
 high higher above top upper | aukštas virš viršus viršutinis
 low lower below under bottom | žemas apačia apatinis
-near nearby beside behind front side back inside middle corner along across away between against past round rear | šalia priekis vidus kampas atgal galinis
+near nearby beside behind front side back inside middle corner along across away between against past round rear far | šalia priekis vidus kampas atgal galinis
 without instead except unless | vietoj išskyrus
 kind type sort version method | rūšis tipas būdas
 item piece object product article unit | daiktas dalykas produktas vienetas gaminys
@@ -52,15 +52,15 @@ week weekly fortnight | savaitė
 month monthly | mėnuo mėnesis
 year yearly annual | metai
 today currently | šiandien šiandienos
-tomorrow | rytoj ryt rytojus
-yesterday ago earlier last_night last_week | vakar vakarykštis praeitas
+tomorrow | ryt rytojus =rytoj
+yesterday ago earlier last_night last_week | vakarykštis praeitas =vakar
 later afterwards | vėliau
 ahead advance beforehand in_advance | iš_anksto
 accidentally by_accident by_mistake suddenly | netyčia staiga
 two three four five six seven eight nine ten eleven twelve fifteen twenty thirty forty fifty hundred | du dvi dviejų trys trijų tris keturi penki šeši septyni aštuoni devyni dešimt vienas
 person people guy man men woman women lady girl boy bloke gentleman folk lad lass chap fella adult anybody_else | žmogus žmonės asmuo vyras moteris vaikinas mergina ponia suaugęs
 work job working duty task | darbas dirb- užduotis pareiga veik-
-cafe store restaurant bakery business company premises building site venue workplace coffee_shop shop | kavinė parduotuvė restoranas kepykla įmonė patalpa pastatas darbovietė kavinukė
+cafe store restaurant bakery business company premises building site venue workplace coffee_shop shop kiosk | kavinė parduotuvė restoranas kepykla įmonė patalpa pastatas darbovietė kavinukė kioskas krautuvė
 area spot space zone section room | vieta zona kambarys koridorius aikštelė
 problem issue trouble matter situation case | problema situacija atvejis bėda
 reason cause | priežastis
@@ -99,7 +99,7 @@ main basic general common typical ordinary | pagrindinis bendras paprastas
 certain particular specific exact roughly approx approximately | tikslus konkretus maždaug apytiksliai
 spare available | atsarginis laisvas
 final last_thing | paskutinis galutinis
-halfway meanwhile | viduryje
+halfway meanwhile | =viduryje
 completely fully entirely badly seriously slightly barely hardly especially | stipriai rimtas smarkiai ypač vos
 apparently honestly anyhow | atseit neva
 constantly repeatedly regularly | nuolat pastoviai vis_dar

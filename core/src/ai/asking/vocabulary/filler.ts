@@ -25,7 +25,8 @@ export const FILLER = {
   tada tai taip tam tas ta tą tau tave tavo ten tie tiek tik tiesiog to todėl toks tokia tokiu tos tu tuo tuomet turi
   turime turim turite turiu turėtų turėčiau už va vėl vis visada visai visi visas visa viską viskas visus visiems viso
   visos visų yra dažnai ilgai kelintą kelintos kelinta kelių keliais kelias elgtis elgiamės atsitiko nutiko atveju metu
-  leidžiama žinoti žinau nežinau tarp paskui jog daug daryt turėti turėt
+  leidžiama žinoti žinau nežinau tarp paskui jog daug reikėjo turėjau turėjo turėsiu turės galėjau galėjo galėtų negalėjau negalėsiu būčiau būsiu
+  daryt padaryti turėti turėt
   kiekvienas kiekvieną kiekvieno kiekvienam kiekvienu kiekvienos kiekviena abi abiem visuose visoje visą visam tokių tokie tokį
   savęs mum man kažkaip kažko kodel nebent kadangi tačiau arba ligi ties link skirtas skirta skirti skirtos būt darom`,
 };

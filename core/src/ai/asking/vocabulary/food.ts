@@ -11,13 +11,13 @@ cold_brew | šalta_kava + coffee
 decaf caffeine decaffeinated | kofeinas
 bean | pupelės + coffee
 tea | arbata + drink
-matcha | mača + drink
+matcha | =mača =mačos + drink
 chai | + drink
 chocolate cocoa | šokoladas kakava
 juice smoothie lemonade soda cola | sultys kokteilis limonadas glotnutis + drink
 energy_drink red_bull monster | energinis energetinis > age + drink
 syrup | sirupas
-sugar sweetener honey | cukrus saldiklis medus
+sugar sweetener honey | cukrus medus
 salt | druska
 ice iced | ledas ledukai
 ice_cream gelato | ledai valgomieji
@@ -38,7 +38,7 @@ pasta pizza | makaronai pica
 chips fries | bulvytės
 soup | sriuba + food
 sauce dressing mayo ketchup | padažas
-oil | aliejus
+oil cooking_oil fryer_oil | aliejus
 flour dough | miltai tešla
 bread loaf loaves baguette sourdough | duona batonas kepalas > pastry
 pastry croissant bun muffin cookie scone baked_goods donut doughnut biscuit | kepinys bandelė kruasanas keksiukas sausainis spurga raguolis + food
@@ -57,7 +57,7 @@ halal kosher | halal košerinis
 !lactose dairy_free lactose_free | laktozė > allergy
 !anaphylaxis anaphylactic epipen reaction swelling swollen swell rash hives | anafilaksija reakcija tin- tinst- bėrimas išbėr- > allergy ambulance
 contamination cross_contamination contaminate trace | tarša užterš- pėdsakas
-alcohol alcoholic booze liquor spirits vodka whisky gin cocktail | alkoholis alkoholinis degtinė stiprieji
+alcohol alcoholic booze liquor spirits vodka whisky gin cocktail | alkoholis alkoholinis degtinė
 beer cider lager pint | alus sidras > alcohol age
 wine prosecco champagne | vynas šampanas > alcohol
 keg barrel | statinė
@@ -74,14 +74,15 @@ supplier vendor wholesaler roaster roastery | tiekėjas + delivery
 driver | vairuotojas > supplier delivery courier
 courier rider wolt bolt deliveroo uber_eats glovo just_eat | kurjeris wolt bolt + delivery
 parcel mail letter | siuntinys paštas laiškas
-delivery_note invoice packing_slip docket waybill paperwork | važtaraštis sąskaita_faktūra faktūra lydraštis
+delivery_note invoice packing_slip docket waybill paperwork | važtaraštis sąskaita_faktūra faktūra lydraštis sąskaita
 takeaway take_away takeout to_go_cup | išsineš-
 recall withdrawn | pašalinti_iš_prekybos
 hygiene | higiena
-!pest mouse mice rat rodent cockroach insect fly flies ant wasp droppings bug vermin | kenkėjas pelė žiurkė graužikas tarakonas vabzdys musė skruzdėlė vapsva išmatos
+!pest mouse mice rat rodent cockroach insect fly flies ant wasp droppings bug vermin | kenkėjas pelė žiurkė graužikas tarakonas vabzdys skruzdėlė vapsva išmatos =musė =musės
 inspector inspection health_inspector food_inspector audit auditor eho environmental_health council officer | inspektorius inspekcija vmvt auditas tikrintojas veterinarijos tarnyba + check
 bitter | =karti =kartoka =kartumas + taste
 watery | vandeningas + taste
 tamp tamper | tamperis + espresso
 crema | krema + espresso
+specials dish_of_the_day | dienos_patiekalas dienos_pietūs + menu
 `;

@@ -21,12 +21,12 @@ counter bar worktop surface bench station | baras prekystalis stalviršis pavir�
 office | biuras kabinetas ofisas
 hall shop_floor dining_room front_of_house | salė
 outside outdoors yard street courtyard pavement sidewalk alley | laukas lauke kiemas gatvė šaligatvis
-home house | namai namo
-finger thumb arm leg foot feet knee ankle wrist skin body toe elbow | pirštas koja oda kelis riešas čiurna delnas
-call ring rang contact notify inform report message text let_know phone_in call_in warn alert email phone telephone dial let_them_know | skambin- praneš- informuo- kreip- susisiek- įspė- perspė- kvies- kvieč- žinutė pranešimas sms
+home house | namai namo namie
+finger thumb arm leg foot feet knee ankle wrist skin body toe elbow | pirštas koja oda riešas čiurna delnas galva nugara
+call ring rang contact notify inform report message text let_know phone_in call_in warn alert email phone telephone dial let_them_know ring_in | skambin- praneš- informuo- kreip- susisiek- įspė- perspė- kvies- kvieč- žinutė pranešimas sms
 record log write wrote written note document fill_in fill_out form sheet diary logbook jot write_down book | raš- registruo- registrav- žym- fiksuo- fiksav- žurnalas lapas forma sąsiuvinis aktas pild-
 check inspect verify test examine confirm make_sure look_for monitor compare | tikrin- patikra apžiūr- įsitikin- lygin-
-accept | priim- priėm-
+accept | priim- priėm- > take
 serve service serving | aptarnau- aptarnav- patiek- tiek-
 prepare prep set_up get_ready | ruoš-
 eat ate eaten consume | valg-
@@ -34,7 +34,7 @@ food | maistas
 drink drank beverage | gėrimas ger-
 machine equipment appliance device | aparatas mašina įranga įrenginys prietaisas technika
 switch_on turn_on power_on start_up switched_on | įjung-
-switch_off turn_off shut_down power_off unplug disarm deactivate | išjung- atjung-
+switch_off turn_off shut_down power_off unplug disarm deactivate | išjung- atjung- gesin-
 empty drain tip_out pour dump | tuštin- tuščias pil- išleis-
 fill refill top_up | pripil- pild-
 wrong incorrect mistake error mess_up mixed_up miss different | klaida klaidingas neteisingas suklyd- klys- sumaiš- ne_tas ne_tą
@@ -55,11 +55,11 @@ system app computer tablet ipad screen laptop software | sistema programa progra
 button | mygtukas
 summer winter spring autumn season | vasara žiema pavasaris ruduo sezonas
 stock goods merchandise supplies inventory | prekė atsargos žaliava
-family friend relative mum mom dad mother father sister brother partner boyfriend girlfriend wife husband mate parents | šeima draugas giminaitis mama tėtis tėvai sesuo sesė brolis žmona artimasis
+family friend relative mum mom dad mother father sister brother partner boyfriend girlfriend wife husband mate parents | šeima draugas giminaitis mama tėtis tėvai sesuo brolis artimasis =sesė =sesei =žmona =žmonai
 birthday | gimtadienis
 colour color | spalva
 liquid fluid solution | skystis tirpalas
-wood wooden | medinis medis
+wood wooden | medinis
 metal steel | metalinis plieninis
-january february march april june july august september october november december | sausis vasaris kovas balandis gegužė birželis liepa rugpjūtis rugsėjis spalis lapkritis gruodis
+january february march april june july august september october november december | kovas balandis gegužė birželis liepa rugpjūtis rugsėjis spalis lapkritis gruodis =sausio =vasario
 `;

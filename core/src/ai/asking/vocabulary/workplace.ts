@@ -6,7 +6,7 @@ display_case cabinet showcase display_fridge cake_display | vitrina + fridge
 temperature temp degree celsius | temperatūra laipsnis temp
 thermometer probe | termometras + temperature
 coffee_machine espresso_machine | kavos_aparatas kavos_mašina espreso_aparatas + machine coffee espresso
-portafilter group_head basket | rankena sietelis grupė + coffee_machine
+portafilter group_head basket | rankena sietelis kavos_grupė + coffee_machine
 wand steam_wand steam_arm steamer nozzle frother | garų_vamzdelis vamzdelis antgalis + coffee_machine steam
 grinder burr hopper grind mill finer coarser | malūnėlis kavamalė mal- girnos smulkiau rupiau + machine
 ice_machine ice_maker | ledo_generatorius ledukų_aparatas ledo_aparatas + machine ice
@@ -30,7 +30,7 @@ cup mug tumbler | puodelis puodukas + dishes
 reusable keep_cup keepcup own_cup own_mug travel_mug flask | daugkartinis savo_puodelis termosas + cup
 glass glassware glasses | stiklas stiklinė taurė + dishes
 jug pitcher | ąsotis ąsotėlis
-bottle | butelis
+bottle | butelis > glass
 lid straw napkin | dangtelis šiaudelis servetėlė
 cloth rag towel sponge brush | šluostė skuduras rankšluostis kempinė šepetys
 chemical detergent bleach cleaner cleaning_product degreaser spray powder cafiza coshh | chemija chemikalas cheminis valiklis ploviklis baliklis priemonė milteliai tabletė
@@ -69,7 +69,7 @@ heating heater radiator thermostat | šildytuvas radiatorius termostatas
 air_conditioning aircon air_con ac air_conditioner ventilation fan extractor hood | kondicionierius ventiliacija gartraukis vėdin-
 gas | dujos
 water | vanduo vandenis vandens
-leak leaking drip dripping flood flooded burst | nuotėkis prateka varv- laš- užlie- potvynis
+leak leaking drip dripping flood flooded burst | nuotėkis prateka varv- laš- užlie- potvynis leidžia_vandenį bėga_vanduo
 key fob keycard | raktas
 alarm burglar_alarm keypad | signalizacija aliarmas sirena
 code password pin passcode combination login log_in credentials | kodas slaptažodis pin prisijung-
@@ -77,17 +77,17 @@ wifi internet network router wireless | wifi internetas tinklas maršrutizatoriu
 cctv camera footage surveillance | kamera vaizdo_įrašas
 music playlist radio spotify song speaker | muzika grojaraštis radijas daina kolonėlė
 tv television | televizorius
-phone mobile cellphone smartphone telephone iphone | telefonas mobilusis mobilus mobiliakas
+phone mobile cellphone smartphone telephone iphone | telefonas mobilusis mobilus mobiliakas =mobiliuoju
 headphones earbuds earphones airpods | ausinės + music
 photo picture photograph film video selfie pic | nuotrauka fotografuo- fotografav- filmuo- filmav-
 social_media instagram facebook tiktok post_online | socialiniai_tinklai instagramas feisbukas > website
-website online web | svetainė internetu internetinis
+website online web google | svetainė internetu internetinis
 journalist reporter media blogger influencer interview | žurnalistas žiniasklaida interviu
 car vehicle van truck lorry | automobilis mašina furgonas
 bike bicycle scooter | dviratis paspirtukas
 taxi cab uber bus train transport traffic | taksi autobusas troleibusas traukinys transportas kamštis spūstis
 trolley cart | vežimėlis
-weather rain raining wind windy storm snow icy | oras lietus lyja lyjant vėjas vėjuota audra sniegas plikledis
+weather rain raining wind windy storm snow icy | oras lietus lyja lyjant vėjas vėjuota audra sniegas plikledis ly- lyj- sning- snig-
 laundry launder washing_machine | skalb- skalbykla + wash
 address | adresas
 brand | prekės_ženklas gamintojas
@@ -97,4 +97,6 @@ mirror | veidrodis
 carpet mat rug | kilimas kilimėlis
 backflush back_flush blind_basket blind_filter | aklas_sietelis > clean + coffee_machine
 descale limescale scale_remover | kalkin- kalkės + clean
+vase | vaza
+bouquet | puokštė + plant
 `;

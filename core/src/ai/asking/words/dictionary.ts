@@ -35,8 +35,9 @@ function enter(entry: string, language: Language, concept: Concept): void {
   if (parts.length > 1) return add(phrases, keyOf(parts), concept);
   if (entry.endsWith('-')) return add(verbs, word, concept);
   add(words[language], word, concept);
-  if (language === 'lt' && !entry.startsWith('='))
-    add(nouns, nounStems(word).at(-1) ?? word, concept);
+  const stem = nounStems(word).at(-1);
+  if (stem && language === 'lt' && !entry.startsWith('='))
+    add(nouns, stem, concept);
 }
 
 for (const concept of CONCEPTS)

@@ -3,7 +3,7 @@
 const CASE =
   '(?:i?(?:as|a|o|ui|u|us|ai|ams?|ais|uose|os|ose|oje|oj|oms|omis|ame|aus|umi|ems)|is|ys|i|y|e|es|ei|eje|ej|ese|emis|yje|yj|imi|ims|imis|ies|yse)';
 const DEFINITE =
-  '(?:i?(?:asis|oji|aja|aji|ojo|uju|uoju|ajam|ajame|ajai|osios|uosius|ieji|iesiems))';
+  '(?:i?(?:asis|oji|aja|aji|ojo|uju|ajam|ajame|ajai|osios|uosius|ieji|iesiems))';
 const NOUN_ENDING = new RegExp(`^(?:${CASE}|${DEFINITE})$`);
 /** Diminutives, comparatives and adjectives made from nouns: puodelis, švaresnis, kasinis. */
 const NOUN_SUFFIX = /(?<=...)(?:el|uk|ut|uc|in|isk|esn|iaus)$/;
