@@ -104,3 +104,19 @@ test('a blank query parameter counts as not given', async () => {
     body: { field: 'location' },
   });
 });
+
+test('the API document gives every route its reply, and an upload its form', async () => {
+  const { paths } = await server.stranger.get('/openapi.json');
+  for (const operation of Object.values<any>(paths).flatMap(Object.values)) {
+    expect(operation.responses, operation.summary).toHaveProperty(
+      '200.content',
+    );
+    expect(Object.keys(operation.responses['4XX'].content)).toEqual([
+      'application/json',
+    ]);
+  }
+  expect(
+    paths['/media'].post.requestBody.content['multipart/form-data'].schema
+      .required,
+  ).toEqual(['file']);
+});

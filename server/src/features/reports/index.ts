@@ -83,6 +83,7 @@ function routes(api: Api, services: Services): void {
         'x-access': 'manager',
         'x-rate': 'upload',
         body: reportRequest,
+        produces: ['text/csv', 'text/html'],
       },
     },
     async ({ actor, body }, reply) => {

@@ -24,6 +24,10 @@ export function proofRoute(api: Api, { db, files }: Services): void {
         'x-access': 'staff',
         params: mediaParams,
         querystring: mediaQuery,
+        produces: [
+          PHOTO_HEADERS['content-type'],
+          DOWNLOAD_HEADERS['content-type'],
+        ],
       },
     },
     async ({ actor, params, query }, reply) => {

@@ -2,24 +2,23 @@ import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
 import { done } from '@shift-staff/core/shared/schemas';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { parse } from 'node:querystring';
+import { setTimeout } from 'node:timers/promises';
 import type { Authenticate } from '../access';
 import type { Feature, Services } from '../feature';
 import type { Hub } from '../live/hub';
 import { Refusal } from '../refusal';
-import { VERSION } from '../version';
 import type { Api } from './api';
 import { replyWithError } from './errors';
 import { guardRoutes } from './guard';
+import { OPENAPI } from './openapi';
 import { addSecurityHeaders } from './security-headers';
 import { serializerCompiler } from './serializer';
 import { serveWebApp } from './web-app';
 
 const JSON_BYTES_MAX = 64 * 1024;
+const HEALTH_PATIENCE_MS = 5000;
 
 interface AppParts {
   services: Services;
@@ -46,15 +45,23 @@ function platformRoutes(api: Api, { db }: Services): void {
       },
     },
     async () => {
-      await db.$client.query('select 1').catch(() => {
-        throw new Refusal('unavailable');
-      });
+      const answers = await Promise.race([
+        db.$client.query('select 1').catch(() => null),
+        setTimeout(HEALTH_PATIENCE_MS, null, { ref: false }),
+      ]);
+      if (!answers) throw new Refusal('unavailable');
       return { ok: true as const };
     },
   );
   api.get(
     '/openapi.json',
-    { schema: { summary: 'This document', 'x-access': 'public' } },
+    {
+      schema: {
+        summary: 'This document',
+        produces: ['application/json'],
+        'x-access': 'public',
+      },
+    },
     () => api.swagger(),
   );
 }
@@ -85,16 +92,7 @@ export async function createApp({
   });
   addSecurityHeaders(app, settings);
 
-  await app.register(fastifySwagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Shift Staff Task', version: VERSION },
-      components: {
-        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await app.register(fastifySwagger, OPENAPI);
   await app.register(fastifyWebsocket, { options: { maxPayload: 1024 } });
   app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) =>
     hub.accept(socket),
