@@ -28,6 +28,11 @@ const COMMANDS = new Map<string, Command>(
       summary: 'Load a backup into an empty database',
       load: async () => (await import('./commands/restore')).restore,
     },
+    'adopt-files': {
+      operands: [],
+      summary: 'Tie the file store to this database',
+      load: async () => (await import('./commands/adopt-files')).adopt,
+    },
     businesses: {
       operands: [],
       summary: "List each business's id, plan and size",
@@ -83,6 +88,8 @@ async function main(): Promise<void> {
     );
   const { readSettings } = await import('./platform/settings');
   const settings = readSettings(process.env);
+  const { checkDataFolder } = await import('./platform/data-folder');
+  checkDataFolder(settings);
   await (
     await command.load()
   )(settings, operands);

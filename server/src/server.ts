@@ -11,8 +11,10 @@ import { startJobs } from './platform/jobs';
 import { EVENT_CHANNEL } from './platform/live/events';
 import { Hub } from './platform/live/hub';
 import { logRequests } from './platform/request-log';
+import { isDemo } from './platform/settings';
 import { closeApp } from './platform/shutdown';
 import type { Storage } from './platform/storage';
+import { claimFiles } from './platform/store-id';
 
 export interface RunningServer {
   app: Api;
@@ -44,9 +46,15 @@ export async function startServer({
   try {
     await migrateDatabase(services.db);
     await claimDatabase(services, (tx) => {
-      onProgress?.('Making the sample café…');
-      return seedDemo(tx, services);
+      const demo = isDemo(rest.settings);
+      onProgress?.(
+        demo
+          ? 'Making the sample café…'
+          : 'This database is new, with no records yet.',
+      );
+      return demo ? seedDemo(tx, services) : undefined;
     });
+    await claimFiles(services.db, files);
     const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
     undo.push(await startJobs([...jobs, ...connection.upkeep], services));
 

@@ -5,13 +5,17 @@ import path from 'node:path';
 import { writeBackup } from '../platform/backup/write';
 import { systemClock } from '../platform/clock';
 import { askServer } from '../platform/control';
+import { recordsFolder } from '../platform/data-folder';
 import type { Connection } from '../platform/database/database';
+import { businesses } from '../platform/database/tables/team';
 import { openDatabaseAt } from '../platform/database/embedded-folder';
 import { lockFile } from '../platform/database/folder-lock';
 import { nullIfMissing, syncPath } from '../platform/files/disk';
+import { NO_RECORDS } from '../platform/installation';
 import { OperatorError } from '../platform/operator-error';
 import { isDemo, type Settings } from '../platform/settings';
-import { openFiles, recordsFolder } from '../platform/storage';
+import { databasePlace, openFiles } from '../platform/storage';
+import { requireOwnFiles } from '../platform/store-id';
 import { copyFolder, type OperationRequest } from './operations';
 import { openRecords } from './records';
 
@@ -47,6 +51,10 @@ export async function backup(
   settings: Settings,
   [name = '']: string[],
 ): Promise<void> {
+  if (name === '-')
+    throw new OperatorError(
+      'Name the file to write: a backup cannot go to standard output.',
+    );
   const file = path.resolve(name);
   await requireWritable(file);
   const files = await openFiles(settings);
@@ -64,6 +72,12 @@ export async function backup(
     });
   try {
     const demo = isDemo(settings);
+    // An installation that a wrong setting made must not replace a good backup.
+    if ((await db.$count(businesses)) === 0)
+      throw new OperatorError(
+        `${NO_RECORDS} It read ${databasePlace(settings)}.`,
+      );
+    await requireOwnFiles(db, files);
     const written = await writeBackup(partial, {
       connection: { db, close },
       files,
@@ -79,7 +93,7 @@ export async function backup(
         `The file store lacks ${written.missing.length} of the photos that the records name, such as ${lost}. Check DATA_DIR and the S3 settings. Everything else is in ${target}.`,
       );
     console.log(
-      `Wrote ${written.records} ${demo ? 'demo ' : ''}records and ${written.files} files to ${file}.`,
+      `Wrote ${written.records} ${demo ? 'demo ' : ''}records and ${written.files} files from ${databasePlace(settings)} to ${file}.`,
     );
   } finally {
     await rm(partial, { force: true });

@@ -6,14 +6,9 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { VERSION } from '../platform/version';
 import { fixAt, newCafe } from '../testing/fixtures';
-import { scratchFolder, scratchServer } from '../testing/scratch';
+import { said, scratchFolder, scratchServer } from '../testing/scratch';
 import { runCommand } from '../testing/server-process';
 import { expectStored, writeLoad } from '../testing/write-load';
-
-const said = (code: number, text: string) => ({
-  code,
-  output: expect.stringContaining(text),
-});
 
 test.each([
   [['--help'], {}, said(0, 'plan BUSINESS_ID free|paid')],
@@ -25,6 +20,9 @@ test.each([
   [[], { TRUST_PROXY: 'true' }, said(1, 'Bad setting TRUST_PROXY')],
   [[], { S3_BUCKET: 'cafe' }, said(1, 'Missing setting S3_ENDPOINT')],
   [['plan', randomUUID(), 'gold'], {}, said(1, 'must be free or paid')],
+  [[], { DATA_DIR: '~/cafe' }, said(1, 'Bad setting DATA_DIR')],
+  [[], { DATA_DIR: `"${process.execPath}"` }, said(1, 'Cannot use DATA_DIR')],
+  [['restore', '.'], {}, said(1, '. is not a file')],
   [['businesses'], {}, said(1, 'There are no records here')],
 ])('%j with %j answers and creates nothing', async (args, env, expected) => {
   const DATA_DIR = scratchFolder();
@@ -32,14 +30,28 @@ test.each([
   expect(fs.readdirSync(DATA_DIR)).toEqual([]);
 });
 
-test('a backup without the sign-in settings does not pass the demo off as the records', async () => {
+test('without the sign-in settings, no command passes the demo off as the records', async () => {
   const DATA_DIR = scratchFolder();
   for (const kind of ['demo', 'records'])
     fs.mkdirSync(path.join(DATA_DIR, kind, 'database'), { recursive: true });
-  expect(
-    await runCommand(['backup', path.join(DATA_DIR, 'x.tar')], { DATA_DIR }),
-  ).toEqual(said(1, 'DATA_DIR holds real records'));
+  for (const command of [['serve'], ['backup', path.join(DATA_DIR, 'x.tar')]])
+    expect(await runCommand(command, { DATA_DIR })).toEqual(
+      said(1, 'DATA_DIR holds real records'),
+    );
 });
+
+test.runIf(process.getuid?.() === 0)(
+  "root leaves no files in another user's data folder",
+  async () => {
+    const env = { DATA_DIR: scratchFolder(), APPLE_BUNDLE_ID: 'a.b' };
+    fs.chownSync(env.DATA_DIR, 65534, 65534);
+    for (const command of [['serve'], ['restore', 'cafe.tar']])
+      expect(await runCommand(command, env)).toEqual(
+        said(1, 'Run this as the owner'),
+      );
+    expect(fs.readdirSync(env.DATA_DIR)).toEqual([]);
+  },
+);
 
 test(
   'a working day: a second server, a plan, a backup, a kill and a clean stop',

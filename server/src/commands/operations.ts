@@ -3,12 +3,12 @@ import { sql } from 'drizzle-orm';
 import path from 'node:path';
 import { setPlan } from '../features/team/businesses';
 import { askServer } from '../platform/control';
+import { recordsFolder } from '../platform/data-folder';
 import type { Database } from '../platform/database/database';
 import { copyRunningDatabase } from '../platform/database/embedded-copy';
 import { databaseFolder } from '../platform/database/embedded-folder';
 import { rows } from '../platform/database/query';
 import type { Settings } from '../platform/settings';
-import { recordsFolder } from '../platform/storage';
 import { openRecords } from './records';
 
 interface BusinessLine extends Pick<Business, 'id' | 'name' | 'plan'> {

@@ -1,38 +1,21 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { recordsFolder } from '../platform/data-folder';
 import type { Connection } from '../platform/database/database';
 import { databaseFolder } from '../platform/database/embedded-folder';
 import { InUse } from '../platform/database/folder-lock';
 import { storedFormat } from '../platform/database/migrate';
-import {
-  NO_RECORDS,
-  requireSameKind,
-  SET_A_PROVIDER,
-} from '../platform/installation';
+import { NO_RECORDS, requireSameKind } from '../platform/installation';
 import { OperatorError } from '../platform/operator-error';
 import { isDemo, type Settings } from '../platform/settings';
-import { openDatabase, recordsFolder } from '../platform/storage';
-
-function requireEmbeddedRecords(settings: Settings): void {
-  // A scheduled backup that lacks the server's settings must not quietly save the demo.
-  const real = databaseFolder(recordsFolder(settings, false));
-  if (isDemo(settings) && existsSync(real))
-    throw new OperatorError(
-      `DATA_DIR holds real records, so this command needs the server's sign-in provider. ${SET_A_PROVIDER}`,
-    );
-  const folder = databaseFolder(recordsFolder(settings));
-  if (!existsSync(folder))
-    throw new OperatorError(`${NO_RECORDS} It looked in ${folder}.`);
-  if (process.getuid?.() === 0 && statSync(folder).uid !== 0)
-    throw new OperatorError(
-      `Run this command as the owner of ${folder}. As root it would leave files that the server cannot open.`,
-    );
-}
+import { openDatabase } from '../platform/storage';
 
 /** Opens records that exist already. Null if a running server holds the embedded database. */
 export async function openRecords(
   settings: Settings,
 ): Promise<Connection | null> {
-  if (!settings.DATABASE_URL) requireEmbeddedRecords(settings);
+  const folder = databaseFolder(recordsFolder(settings));
+  if (!settings.DATABASE_URL && !existsSync(folder))
+    throw new OperatorError(`${NO_RECORDS} It looked in ${folder}.`);
   let connection: Connection | undefined;
   try {
     connection = await openDatabase(settings);

@@ -2,15 +2,19 @@ import { setFlagsFromString } from 'node:v8';
 import { FEATURES } from '../features';
 import { systemClock } from '../platform/clock';
 import { listenForCommands } from '../platform/control';
+import { recordsFolder } from '../platform/data-folder';
 import { readDemoKey } from '../platform/installation';
 import { createLog } from '../platform/log';
 import { OperatorError } from '../platform/operator-error';
 import type { Settings } from '../platform/settings';
-import { openStorage, recordsFolder } from '../platform/storage';
+import { databasePlace, openStorage } from '../platform/storage';
 import { startServer, type RunningServer } from '../server';
 import { perform, type OperationRequest } from './operations';
 
 async function announce({ services, port }: RunningServer): Promise<void> {
+  console.log(
+    `Records are in ${databasePlace(services.settings)}, and files in ${services.files.place}.`,
+  );
   for (const feature of FEATURES)
     for (const line of (await feature.startNotes?.(services)) ?? [])
       console.log(line);

@@ -11,10 +11,10 @@ export const SET_A_PROVIDER =
 export const NO_RECORDS =
   'There are no records here. Run this command with the same settings as the server.';
 
-/** Marks a new database as a demo or as real, and refuses one of the other kind. */
+/** Marks a new database as a demo or as real and calls `fill`, and refuses one of the other kind. */
 export async function claimDatabase(
   { db, settings, clock }: Services,
-  seedDemo: (tx: Db) => Promise<void>,
+  fill: (tx: Db) => Promise<void> | undefined,
 ): Promise<void> {
   const demo = isDemo(settings);
   await db.transaction(async (tx) => {
@@ -27,7 +27,7 @@ export async function claimDatabase(
       })
       .onConflictDoNothing()
       .returning();
-    if (demo && created.length > 0) await seedDemo(tx);
+    if (created.length > 0) await fill(tx);
   });
 
   await requireSameKind(db, demo);

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Api } from './http/api';
-import { Refusal } from './refusal';
+import { toRefusal } from './http/errors';
 
 const SLOW_MS = 1000;
 
@@ -10,8 +10,8 @@ const SLOW_MS = 1000;
  */
 export function logRequests(app: Api): void {
   const refusals = new WeakMap<FastifyRequest, string>();
-  app.addHook('onError', (request, _reply, error: Error, next) => {
-    if (error instanceof Refusal) refusals.set(request, error.code);
+  app.addHook('onError', (request, _reply, error, next) => {
+    refusals.set(request, toRefusal(error).code);
     next();
   });
   app.addHook('onResponse', (request, { statusCode, elapsedTime }, next) => {

@@ -22,7 +22,10 @@ const proxies = z
 const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
-  DATA_DIR: z.string().default('./data'),
+  DATA_DIR: z
+    .string()
+    .regex(/^[^~]/, 'Write the home folder out in place of ~')
+    .default('./data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
@@ -45,7 +48,9 @@ const variables = z.object({
   GOOGLE_WEB_CLIENT_ID: optional,
   GOOGLE_IOS_CLIENT_ID: optional,
   GOOGLE_ANDROID_CLIENT_ID: optional,
-  OIDC_ISSUER: httpUrl,
+  OIDC_ISSUER: httpUrl.transform((url) =>
+    url?.replace(/\/\.well-known\/openid-configuration$/, ''),
+  ),
   OIDC_CLIENT_ID: optional,
   OIDC_NAME: z.string().default('OpenID Connect'),
 
@@ -80,11 +85,14 @@ const PROVIDER_SETTINGS: (keyof Settings)[] = [
   'OIDC_ISSUER',
 ];
 
+/** Docker passes on the quotes of an environment file. */
+const QUOTED = /^(["'])(.*)\1$/;
+
 export function readSettings(
   env: Record<string, string | undefined>,
 ): Settings {
   const filled = Object.entries(env)
-    .map(([name, value]) => [name, value?.trim()])
+    .map(([name, value]) => [name, value?.trim().replace(QUOTED, '$2')])
     .filter(([, value]) => value);
   const { data: settings, error } = variables.safeParse(
     Object.fromEntries(filled),

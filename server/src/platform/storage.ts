@@ -1,22 +1,24 @@
 import path from 'node:path';
+import pg from 'pg';
+import { recordsFolder } from './data-folder';
 import type { Connection } from './database/database';
 import { openEmbedded } from './database/embedded-folder';
 import { openPostgres } from './database/postgres';
 import type { FileStore } from './files/file-store';
 import { folderStore } from './files/folder-store';
-import { isDemo, type Settings } from './settings';
+import type { Settings } from './settings';
 
 export interface Storage {
   connection: Connection;
   files: FileStore;
 }
 
-/** The demo has a folder of its own, so configuring sign-in starts with clean records. */
-export function recordsFolder(
-  settings: Settings,
-  demo = isDemo(settings),
-): string {
-  return path.resolve(settings.DATA_DIR, demo ? 'demo' : 'records');
+/** In words for the operator, and without the password. */
+export function databasePlace(settings: Settings): string {
+  if (!settings.DATABASE_URL)
+    return `the embedded database in ${recordsFolder(settings)}`;
+  const { database, host, port } = new pg.Client(settings.DATABASE_URL);
+  return `the PostgreSQL database ${database} on ${host}:${port}`;
 }
 
 export async function openFiles(settings: Settings): Promise<FileStore> {

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { startServerProcess } from './server-process';
 import { temporaryFolder } from './test-server';
 
@@ -18,3 +18,9 @@ export async function scratchServer(
   onTestFinished(async () => void (await server.kill()));
   return server;
 }
+
+/** Matches how a command ended. */
+export const said = (code: number, text: string) => ({
+  code,
+  output: expect.stringContaining(text),
+});

@@ -39,9 +39,10 @@ function publishedKeys(provider: Provider): JWTVerifyGetKey {
       const isTokenFault =
         error instanceof errors.JWKSNoMatchingKey ||
         error instanceof errors.JWKSMultipleMatchingKeys;
-      throw isTokenFault
-        ? refused('unknown signing key')
-        : new Refusal('provider_unavailable');
+      if (isTokenFault) throw refused('unknown signing key');
+      throw Object.assign(new Refusal('provider_unavailable'), {
+        cause: error,
+      });
     }
   };
 }

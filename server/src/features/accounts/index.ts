@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { profileRoutes } from './profile-routes';
+import { issuerTrouble } from './providers';
 import { forgetExpired } from './sessions';
 import { signInRoutes } from './sign-in-routes';
 
@@ -8,6 +9,7 @@ export const accountsFeature: Feature = {
     await signInRoutes(api, services);
     profileRoutes(api, services);
   },
+  startNotes: ({ settings }) => issuerTrouble(settings),
   jobs: [
     { name: 'forget expired sessions', every: 'hour', run: forgetExpired },
   ],

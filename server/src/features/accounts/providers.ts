@@ -1,5 +1,6 @@
 import type { ProviderOption } from '@shift-staff/core/accounts/schemas';
 import { z } from 'zod';
+import { rootCause } from '../../platform/log';
 import type { Settings } from '../../platform/settings';
 
 export interface Provider extends ProviderOption {
@@ -16,6 +17,7 @@ async function discoverKeysUrl(issuer: string): Promise<string> {
   const reply = await fetch(`${issuer}/.well-known/openid-configuration`, {
     signal: AbortSignal.timeout(5000),
   });
+  if (!reply.ok) throw new Error(`${reply.url} answered ${reply.status}`);
   return discovery.parse(await reply.json()).jwks_uri;
 }
 
@@ -64,4 +66,19 @@ export function configuredProviders(settings: Settings): Provider[] {
     },
   ];
   return providers.filter((provider) => audiencesOf(provider).length > 0);
+}
+
+/** The server starts all the same: people who are signed in do not need the issuer. */
+export async function issuerTrouble(settings: Settings): Promise<string[]> {
+  const own = configuredProviders(settings).find(
+    ({ provider }) => provider === 'oidc',
+  );
+  try {
+    await own?.findKeysUrl();
+    return [];
+  } catch (error) {
+    return [
+      `Nobody can sign in through OIDC_ISSUER just now: ${(rootCause(error) as Error).message}`,
+    ];
+  }
 }

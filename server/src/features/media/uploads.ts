@@ -8,6 +8,7 @@ import type { Db } from '../../platform/database/database';
 import { insertOnce } from '../../platform/database/query';
 import { media, type MediaRow } from '../../platform/database/tables/media';
 import type { Services } from '../../platform/feature';
+import { storageFailure } from '../../platform/files/disk';
 import type { FileStore } from '../../platform/files/file-store';
 import { found, Refusal } from '../../platform/refusal';
 import { preparePhoto, type Photo } from './photo';
@@ -87,6 +88,8 @@ export async function readUpload(
   size: MediaSize = 'full',
 ): Promise<Buffer> {
   const bytes = await files.get(fileKey(upload.key, size));
+  if (!bytes && upload.state === 'attached')
+    throw storageFailure(`The proof ${upload.key} is not in ${files.place}`);
   if (!bytes) throw new Refusal('not_found');
   return bytes;
 }

@@ -4,6 +4,7 @@ import type { Clock } from '../clock';
 import type { Connection } from '../database/database';
 import { storedFormat } from '../database/migrate';
 import type { FileStore } from '../files/file-store';
+import { STORE_ID_KEY } from '../store-id';
 import { VERSION } from '../version';
 import { writeArchive, type Entry } from './archive';
 import {
@@ -29,7 +30,7 @@ interface Source {
 }
 
 /** Uploads that nothing uses yet are copied too, but the sweep may take one at any time. */
-const FILES_IN_USE = `select key from media where state = 'attached'`;
+export const FILES_IN_USE = `select key from media where state = 'attached'`;
 
 /**
  * The records are one snapshot. A file is stored before a record may use it, and never
@@ -84,7 +85,7 @@ export async function writeBackup(
     yield* recordEntries();
     await connection.close();
     for await (const key of files.list()) {
-      const bytes = await files.get(key);
+      const bytes = key !== STORE_ID_KEY && (await files.get(key));
       if (!bytes) continue;
       written.files += 1;
       missing.delete(key);

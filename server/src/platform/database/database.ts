@@ -11,6 +11,7 @@ import type { Job } from '../feature';
 export const SESSION_SETTINGS = [
   'timezone=UTC',
   'datestyle=ISO',
+  'extra_float_digits=1',
   // Compiling a query takes longer than any of ours runs.
   'jit=off',
   // The default suits spinning disks, and would read all of a small table for each look-up in it.

@@ -35,6 +35,16 @@ export async function lockMigrations(session: Session): Promise<void> {
   await session.query(`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
 }
 
+// No permission, a table of that name, no such extension.
+const UNPREPARED = ['42501', '42P07', '0A000', '58P01'];
+
+function explainFailure(error: NodeJS.ErrnoException): never {
+  if (!UNPREPARED.includes(error.code ?? '')) throw error;
+  throw new OperatorError(
+    `Cannot set up the database: ${error.message}. DATABASE_URL must name a database of this server's own, which its role owns and in which a superuser has run "create extension vector".`,
+  );
+}
+
 /** Drizzle's own migrator can neither stop at a format nor join the transaction of a restore. */
 export async function migrateTo(
   session: Session,
@@ -42,11 +52,15 @@ export async function migrateTo(
 ): Promise<void> {
   const stored = await storedFormat(session);
   if (stored === 0)
-    await session.query(`
+    await session
+      .query(
+        `
       create schema drizzle;
-      create table ${APPLIED} (id serial primary key, hash text not null, created_at bigint)`);
+      create table ${APPLIED} (id serial primary key, hash text not null, created_at bigint)`,
+      )
+      .catch(explainFailure);
   for (const { sql, hash, folderMillis } of MIGRATIONS.slice(stored, format)) {
-    await session.query(sql.join('\n'));
+    await session.query(sql.join('\n')).catch(explainFailure);
     await session.query(
       `insert into ${APPLIED} (hash, created_at) values ($1, $2)`,
       [hash, folderMillis],

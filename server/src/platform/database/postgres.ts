@@ -9,6 +9,28 @@ import {
 
 const RELISTEN_MS = 1000;
 
+async function requireUsable(config: pg.ClientConfig): Promise<void> {
+  let client: pg.Client | undefined;
+  try {
+    client = new pg.Client(config);
+    await client.connect();
+    const { rows } = await client.query(
+      `select where getdatabaseencoding() = 'UTF8'`,
+    );
+    if (rows.length === 0)
+      throw new Error("the database's encoding must be UTF8");
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    const reason =
+      code === 'ERR_INVALID_URL'
+        ? 'it is not a URL. Percent-encode any # / ? in its password.'
+        : message || code;
+    throw new OperatorError(`Cannot use DATABASE_URL: ${reason}`);
+  } finally {
+    await client?.end();
+  }
+}
+
 export async function openPostgres(url: string): Promise<Connection> {
   const config = {
     connectionString: url,
@@ -19,13 +41,9 @@ export async function openPostgres(url: string): Promise<Connection> {
     idle_in_transaction_session_timeout: 60_000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
+  await requireUsable(config);
   const pool = new pg.Pool({ ...config, max: 10, idleTimeoutMillis: 300_000 });
   const db = databaseOn(pool);
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(
-      `Cannot use DATABASE_URL: ${error.message || error.code}`,
-    );
-  });
 
   let listening: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;

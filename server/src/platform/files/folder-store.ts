@@ -17,6 +17,7 @@ export function folderStore(folder: string): FileStore {
   }
 
   return {
+    place: folder,
     async put(key, bytes) {
       const file = fileOf(key);
       await makeFolder(folder);

@@ -26,7 +26,8 @@ export function s3Client(settings: Settings): S3Client {
     // Self-hosted stores often lack Amazon's newer checksums. The signature covers the body.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 3000, socketTimeout: 20_000 },
+    requestHandler: { connectionTimeout: 3000, socketTimeout: 10_000 },
+    maxAttempts: 2,
   });
 }
 
@@ -54,6 +55,7 @@ export async function openS3Store(
     });
 
   return {
+    place: `the bucket ${Bucket}`,
     async put(key, Body) {
       await client
         .send(new PutObjectCommand({ Bucket, Key: prefix + key, Body }))

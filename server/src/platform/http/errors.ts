@@ -8,7 +8,7 @@ const STORAGE_TROUBLE =
 const LOST_CONNECTION =
   /connection (terminated|error)|timeout exceeded when trying to connect/i;
 
-function toRefusal(error: FastifyError | Refusal): Refusal {
+export function toRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
 
   const [issue] = error.validation ?? [];

@@ -4,6 +4,7 @@ import { instant } from '../columns';
 
 export const installation = pgTable('installation', {
   only_row: boolean().primaryKey().default(true),
+  store_id: uuid(),
   demo: boolean().notNull(),
   demo_key: text(),
   created_at: instant().notNull(),
