@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FoodSafetyRow } from '@/components/food-safety/FoodSafetyRow';
-import { MyHoursRow } from '@/components/hours/MyHoursRow';
 import {
   Avatar,
   Card,
@@ -13,23 +11,23 @@ import {
   Stack,
   Text,
 } from '@/components/kit';
-import { ReportsRow } from '@/components/reports/ReportsRow';
 import {
   JoinRow,
   NewBusinessRow,
   SettingsRow,
 } from '@/components/shell/AccountRows';
 import { LocationSwitcher } from '@/components/shell/LocationSwitcher';
-import { ChecklistsRow } from '@/components/tasks/ChecklistsRow';
 import { useMe } from '@/contexts/AccountContext';
 import { useWorkplace } from '@/contexts/WorkplaceContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFoodSafetyIsOn } from '@/hooks/useFoodSafety';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { navigate } = useAppNavigation();
   const { user } = useMe();
   const { role, isManager, isOwner } = useWorkplace();
+  const hasFoodSafety = useFoodSafetyIsOn();
   return (
     <Screen
       header={
@@ -49,26 +47,52 @@ export function MoreScreen(): ReactElement {
         </Row>
       </Card>
       <MenuGroup label={t('account.work')}>
-        <MyHoursRow />
-        <FoodSafetyRow />
+        <MenuRow
+          icon="clock"
+          iconColor="green"
+          title={t('hours.mine')}
+          detail={t('hours.mineDetail')}
+          onPress={() => navigate('MyHours')}
+        />
+        {hasFoodSafety && (
+          <MenuRow
+            icon="thermometer"
+            iconColor="cyan"
+            title={t('foodSafety.title')}
+            detail={t('foodSafety.detail')}
+            onPress={() => navigate('FoodSafety')}
+          />
+        )}
       </MenuGroup>
       {isManager && (
         <MenuGroup label={t('account.manage')}>
-          <ChecklistsRow />
-          <ReportsRow />
+          <MenuRow
+            icon="list"
+            iconColor="violet"
+            title={t('planning.checklists')}
+            detail={t('planning.checklistsDetail')}
+            onPress={() => navigate('Checklists')}
+          />
+          <MenuRow
+            icon="file-text"
+            iconColor="amber"
+            title={t('reports.title')}
+            detail={t('reports.detail')}
+            onPress={() => navigate('Reports')}
+          />
           <MenuRow
             icon="map-pin"
             iconColor="red"
             title={t('setup.locationSettings')}
             detail={t('setup.locationSettingsDetail')}
-            onPress={() => navigation.navigate('LocationSettings')}
+            onPress={() => navigate('LocationSettings')}
           />
           {isOwner && (
             <MenuRow
               icon="plus-square"
               title={t('setup.addLocation')}
               detail={t('setup.addLocationDetail')}
-              onPress={() => navigation.navigate('NewLocation')}
+              onPress={() => navigate('NewLocation')}
             />
           )}
         </MenuGroup>

@@ -19,7 +19,7 @@ export const linkState = observable<LinkState>('connecting');
 export const lastLiveEvent = observable<LiveEvent | null>(null);
 
 /** Spread out, so that a restarted server is not met by every phone at once. */
-export function reconnectPause(failures: number): number {
+function reconnectPause(failures: number): number {
   const ceiling = Math.min(SECOND_MS * 2 ** failures, LONGEST_PAUSE_MS);
   return ceiling * (0.5 + Math.random() / 2);
 }

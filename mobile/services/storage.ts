@@ -7,13 +7,9 @@ export async function readStored<Value>(key: string): Promise<Value | null> {
   return text === null ? null : (JSON.parse(text) as Value);
 }
 
-export function writeStored(key: string, value: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify(value));
-}
-
 /** For preferences, which the app can do without when the storage is full. */
 export function remember(key: string, value: unknown): void {
-  writeStored(key, value).catch(() => undefined);
+  AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
 }
 
 const PERSONAL = 'personal:';

@@ -69,4 +69,3 @@ export const errorReply = z.looseObject({
   code: z.string(),
   message: z.string(),
 });
-export type ErrorReply = z.infer<typeof errorReply>;

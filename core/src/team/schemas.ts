@@ -5,7 +5,7 @@ import { ROLES } from './roles';
 import { MODULES, RADIUS_MAX_M, RADIUS_MIN_M } from './site';
 
 export const role = z.enum(ROLES);
-export const plan = z.enum(['free', 'paid']);
+const plan = z.enum(['free', 'paid']);
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 

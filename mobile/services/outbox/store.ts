@@ -1,7 +1,7 @@
 import type { Entry } from './entries';
 
 /** Raise it when an entry changes shape, and keep reading the older ones. */
-export const OUTBOX_FORMAT = 1;
+const OUTBOX_FORMAT = 1;
 
 /** The part of AsyncStorage that the outbox uses. */
 export interface TextStorage {
