@@ -35,6 +35,7 @@ describe('answers', () => {
   test.each([
     ['a situation', 'A guest slipped, what now?', 'do not lift them'],
     ['its details aside', 'I scalded my hand on the kettle', 'Cool a burn'],
+    ['a code that is no number', 'What is the dress code?', 'prijuostę'],
     ['a narrower word', 'Which shelf is for raw chicken?', 'bottom shelf'],
     ['the other language', 'How long does opened milk last?', '48 val.'],
     ['other endings and no accents', 'ar galima aveti sportbacius', 'batus'],

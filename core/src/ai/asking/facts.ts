@@ -44,7 +44,7 @@ const PLACE = [
 const FACTS: Record<string, Fact> = {
   code: {
     asked:
-      /^(?:what|koks).* (?:code|combination|password|pin|number|kodas|slaptazodis|numeris)\b/,
+      /^(?:what|koks).*(?<!dress|aprangos) (?:code|combination|password|pin|number|kodas|slaptazodis|numeris)\b/,
     given: /\d{3}|(?:code|password|kodas|slaptazodis) ?(?:[:–—-]|is|yra)/,
   },
   temperature: {

@@ -32,6 +32,7 @@ export interface Topic {
   /** False for a verb or a person, which any procedure may mention in passing. */
   isSpecific: boolean;
   matches: Match[];
+  /** Terms of its field of work. */
   kin: string[];
   /** The words of a phrase, which a text may have apart. */
   parts: Match[][];

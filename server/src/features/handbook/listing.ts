@@ -44,34 +44,26 @@ export async function listProcedures(
     : sql<boolean>`false::boolean`;
   const order = sql`${inBodyOnly}, ${procedures.sort_title}, ${procedures.id}`;
 
-  const {
-    location_id,
-    title,
-    source,
-    state,
-    revision,
-    updated_at,
-    excerpt,
-    sort_title,
-  } = procedures;
   const rows = await db
     .select({
       id: procedures.id,
-      location_id,
-      title,
-      source,
-      state,
-      revision,
-      updated_at,
-      excerpt,
-      sort_title,
+      location_id: procedures.location_id,
+      title: procedures.title,
+      source: procedures.source,
+      state: procedures.state,
+      revision: procedures.revision,
+      updated_at: procedures.updated_at,
+      excerpt: procedures.excerpt,
+      sort_title: procedures.sort_title,
       inBodyOnly,
     })
     .from(procedures)
     .where(
       and(
-        eq(location_id, location),
-        isAtLeast(role, 'manager') ? undefined : eq(state, 'published'),
+        eq(procedures.location_id, location),
+        isAtLeast(role, 'manager')
+          ? undefined
+          : eq(procedures.state, 'published'),
         query && sql`${procedures.stems} @@ ${query}`,
         after && sql`(${order}) > (${after[0]}, ${after[1]}, ${after[2]})`,
       ),
