@@ -41,15 +41,18 @@ export async function equipmentFor(
 }
 
 async function findEquipment(db: Db, where: SQL): Promise<Equipment[]> {
-  const units = await rows<StoredEquipment>(
+  const units = await rows<Omit<Equipment, 'last_reading'>>(
     db,
-    sql`select * from equipment where ${where}`,
+    sql`select id, location_id, name, kind, min_c, max_c, retired_at
+        from equipment where ${where}`,
   );
   const latest = await rows<Reading>(
     db,
     sql`select last.*, ${nameOf('last.by')} as by_name
         from equipment, lateral (
-          select * from readings where equipment_id = equipment.id
+          select id, equipment_id, value_c, min_c, max_c, out_of_range, corrective_note,
+            by, at, received_at
+          from readings where equipment_id = equipment.id
           order by at desc, position desc limit 1) last
         where ${where}`,
   );
