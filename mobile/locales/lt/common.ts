@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Pridėti',
   back: 'Atgal',
   cancel: 'Atšaukti',
   choose: 'Pasirinkite',
