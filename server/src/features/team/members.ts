@@ -7,17 +7,10 @@ import type {
   Membership,
   MembershipChange,
 } from '@shift-staff/core/team/schemas';
-import {
-  and,
-  eq,
-  getTableColumns,
-  inArray,
-  isNull,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { requireRole, type Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
-import { users } from '../../platform/database/tables/accounts';
+import { rows } from '../../platform/database/query';
 import {
   businesses,
   invites,
@@ -35,19 +28,15 @@ import {
   requireSeat,
 } from './roster';
 
-async function findMembers(
+function findMembers(
   db: Db,
   where: SQL | undefined,
 ): Promise<(Member & { auth_subject: string | null })[]> {
-  return db
-    .select({
-      ...getTableColumns(memberships),
-      display_name: users.display_name,
-      auth_subject: users.auth_subject,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.user_id))
-    .where(where);
+  return rows(
+    db,
+    sql`select memberships.*, display_name, auth_subject
+        from memberships join users on users.id = user_id where ${where ?? true}`,
+  );
 }
 
 export async function listMembers(
