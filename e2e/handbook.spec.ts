@@ -147,6 +147,10 @@ test('a document becomes a draft that is stored on Publish, then found, edited a
     .getByRole('button', { name: 'Unpublish' })
     .click();
   await expect(shown(page, 'Only managers see this')).toBeVisible();
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('Still hidden');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Still hidden')).toBeVisible();
   expect(await staff.all(list)).toEqual([]);
 });
 

@@ -76,18 +76,23 @@ function ProcedureEditor({
   });
   const release = useLeaveGuard(draft.hasChanges || drafting.isUnfinished);
 
+  // Correcting an unpublished procedure keeps it hidden; its own screen publishes it.
+  const isHidden = saved?.state === 'draft';
   const saving = useRecordSave<ProcedureFields, Procedure>({
     store: procedureStore,
     existing: saved && { id: saved.id, fields: text },
     causes: ['procedure.updated'],
     onSaved({ id }) {
-      showToast(t('handbook.published'));
+      showToast(t(isHidden ? 'common.saved' : 'handbook.published'));
       release();
       if (saved) navigation.goBack();
       else navigation.replace('Procedure', { id });
     },
   });
   const isContested = hasCode(saving.error, 'procedure_changed');
+  const publishLabel = isContested
+    ? 'handbook.publishMine'
+    : 'handbook.publish';
 
   function publish(): void {
     if (!draft.validate()) return;
@@ -95,7 +100,11 @@ function ProcedureEditor({
       ? { revision: isContested ? undefined : revision }
       : { source };
     drafting.confirmLeaving(() =>
-      saving.save({ ...values, ...origin, state: 'published' }),
+      saving.save({
+        ...values,
+        ...origin,
+        state: isHidden ? 'draft' : 'published',
+      }),
     );
   }
 
@@ -106,7 +115,7 @@ function ProcedureEditor({
       foot={
         <SaveFoot
           {...saving}
-          label={t(isContested ? 'handbook.publishMine' : 'handbook.publish')}
+          label={t(isHidden ? 'common.save' : publishLabel)}
           hasErrors={draft.hasErrors}
           onSave={publish}
         />
