@@ -6,9 +6,14 @@ export type Block =
 
 function toBlock(line: string): Block {
   const nested = /^( {2}|\t)/.test(line);
-  const text = line.trim();
+  // Pasted text often has bold words, and a bold line for a heading.
+  const text = line
+    .trim()
+    .replace(/^\*\*([^*]+)\*\*$/, '# $1')
+    .replace(/\*\*([^*]+)\*\*/g, '$1');
   const [marker = '', hashes, digits] =
-    /^(?:(#{1,6})|(\d{1,3})[.)]|[-*•])\s+/.exec(text) ?? [];
+    /^(?:(#{1,6})\s+|(\d{1,3})[.)](?:\s+|(?=\p{L}))|[-*•]\s+)/u.exec(text) ??
+    [];
   if (!marker) return { kind: 'paragraph', text };
 
   const rest = text.slice(marker.length);

@@ -57,7 +57,10 @@ export function reduced(credits: Credits = [], reach: number): Credits {
   return credits.map((credit) => credit * reach);
 }
 
-function fitOf({ title, lines }: Outline, topics: Topic[]): number {
+function fitOf(
+  { title, lines }: Omit<Outline, 'language'>,
+  topics: Topic[],
+): number {
   const kin = topics.flatMap((topic) => topic.kin);
   const hasKin = (terms: Set<string>): boolean =>
     kin.some((term) => terms.has(term));

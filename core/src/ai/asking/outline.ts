@@ -1,5 +1,6 @@
 import { type Block, toBlocks } from '../../handbook/blocks';
 import { sentencesOf } from '../../handbook/wording';
+import type { Language } from '../../shared/language';
 import { termsOf } from './terms';
 import { languageOf } from './words/dictionary';
 
@@ -11,6 +12,7 @@ export interface Passage {
 
 /** The terms of a passage, by where they stand in it. */
 export interface Outline {
+  language: Language;
   title: Set<string>;
   lines: { block: Block; sentences: { text: string; terms: Set<string> }[] }[];
 }
@@ -21,6 +23,7 @@ export function outlineOf({
 }: Omit<Passage, 'procedure_id'>): Outline {
   const language = languageOf(`${title} ${text}`);
   return {
+    language,
     title: termsOf(title, language),
     lines: toBlocks(text).map((block) => ({
       block,

@@ -8,6 +8,8 @@ const ANSWERS = 0.61;
 const IS_NEAR = 0.2;
 const NEAR_MAX = 3;
 const AS_GOOD = 0.1;
+/** How much surer a procedure must be to win over one that the asker can read. */
+const WORTH_ANOTHER_LANGUAGE = 0.2;
 const MORE: Block = { kind: 'paragraph', text: '…' };
 
 export function citationsOf(passages: Passage[]): Citation[] {
@@ -28,8 +30,14 @@ export function notCovered(readings: Reading[]): AskReply {
 
 /** Answers in the procedure's own words, or not at all. */
 export function answerByQuoting(readings: Reading[]): AskReply {
-  const [best, ...rest] = readings;
-  if (!best || best.confidence < ANSWERS) return notCovered(readings);
+  const [surest] = readings;
+  if (!surest || surest.confidence < ANSWERS) return notCovered(readings);
+  const enough = Math.max(ANSWERS, surest.confidence - WORTH_ANOTHER_LANGUAGE);
+  const best =
+    readings.find(
+      (each) => each.isInAskersLanguage && each.confidence >= enough,
+    ) ?? surest;
+  const rest = readings.filter((each) => each !== best);
   // The rest of a long procedure answers as well, and its first steps must not pass for all of them.
   const goesOn = rest.some(
     ({ passage, confidence }) =>

@@ -1,4 +1,6 @@
 import { type Block, isListItem } from '../../handbook/blocks';
+import { forbids, withLeadIns } from '../../handbook/lead-ins';
+import type { Language } from '../../shared/language';
 import { bestOf, type Evidence, evidenceIn } from './evidence';
 import { outlineOf, type Passage } from './outline';
 import { CLEAR_CREDIT, type Score, score } from './scoring';
@@ -13,9 +15,10 @@ export interface Reading {
   passage: Passage;
   confidence: number;
   quote: Block[];
+  isInAskersLanguage: boolean;
 }
 
-type Candidate = Evidence & { passage: Passage };
+type Candidate = Evidence & { passage: Passage; language: Language };
 
 function weightsOf({ topics }: Inquiry, candidates: Candidate[]): number[] {
   return topics.map(({ weight }, at) => {
@@ -29,17 +32,20 @@ function weightsOf({ topics }: Inquiry, candidates: Candidate[]): number[] {
 }
 
 /** A line that ends in a colon says nothing without the list below it. */
-function withTheirLists(chosen: Set<Block>, blocks: Block[]): Block[] {
+function withTheirLists(chosen: Set<Block>, blocks: Block[]): Set<Block> {
   let isInList = false;
-  return blocks.filter((block) => {
-    const follows = isInList && isListItem(block);
-    isInList = follows || (chosen.has(block) && block.text.endsWith(':'));
-    return follows || chosen.has(block);
-  });
+  return new Set(
+    blocks.filter((block) => {
+      const follows = isInList && isListItem(block);
+      isInList = follows || (chosen.has(block) && block.text.endsWith(':'));
+      return follows || chosen.has(block);
+    }),
+  );
 }
 
 function toReading(
-  { passage, sentences }: Candidate,
+  inquiry: Inquiry,
+  { passage, language, sentences }: Candidate,
   { confidences, subjectShare }: Score,
 ): Reading {
   const confidence = Math.max(...confidences);
@@ -50,20 +56,29 @@ function toReading(
       confidences[at] === confidence ||
       kind === 'heading',
   );
+  const lines = [...new Set(blocks)];
+  const quote = withLeadIns(withTheirLists(new Set(chosen), lines), lines);
+  if (forbids(passage.title))
+    quote.unshift({ kind: 'heading', text: passage.title });
   return {
     passage,
     confidence,
-    quote: withTheirLists(new Set(chosen), [...new Set(blocks)]),
+    quote,
+    isInAskersLanguage: language === inquiry.language,
   };
 }
 
 /** Likeliest answer first. */
 export function readAll(inquiry: Inquiry, passages: Passage[]): Reading[] {
   if (inquiry.topics.length === 0) return [];
-  const candidates = passages.map((passage) => ({
-    passage,
-    ...evidenceIn(outlineOf(passage), inquiry),
-  }));
+  const candidates = passages.map((passage) => {
+    const outline = outlineOf(passage);
+    return {
+      passage,
+      language: outline.language,
+      ...evidenceIn(outline, inquiry),
+    };
+  });
   const weights = weightsOf(inquiry, candidates);
   return candidates
     .map((candidate) => {
@@ -76,6 +91,7 @@ export function readAll(inquiry: Inquiry, passages: Passage[]): Reading[] {
           .map(({ whole }) => whole),
       );
       return toReading(
+        inquiry,
         candidate,
         score(inquiry, weights, candidate, procedure),
       );

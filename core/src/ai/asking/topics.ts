@@ -40,6 +40,7 @@ export interface Topic {
 
 /** A question as it is understood. */
 export interface Inquiry {
+  language: Language;
   topics: Topic[];
   fact?: Fact;
   /** It tells what happened, where others ask one exact thing. */
@@ -114,6 +115,7 @@ export function inquiryOf(question: string): Inquiry {
   const fact = factAskedBy(question);
   const plain = wordsOf(question).join(' ');
   return {
+    language,
     topics,
     fact,
     isStory: !ASKS_DIRECTLY.test(plain),
