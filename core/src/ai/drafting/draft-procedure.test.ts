@@ -41,6 +41,27 @@ describe('drafting a procedure by rules', () => {
     );
   });
 
+  it.each([
+    [
+      '1. Open them if the wind\r\n   is under 10 m/s.\r\n\r\nNot in winter.',
+      '1. Open them if the wind is under 10 m/s.\n\nNot in winter.',
+    ],
+    [
+      '1. Call\n\tGreta or\n\tJonas.\n2. Wait',
+      '1. Call Greta or Jonas.\n2. Wait',
+    ],
+    ['- Wipe the\ntables\nAsk if unsure', '- Wipe the tables\n\nAsk if unsure'],
+    ['  1. Wipe\n  Ask if unsure', '1. Wipe\n\nAsk if unsure'],
+    ['1. Bin:\n   milk\n   cream', '1. Bin:\n   - milk\n   - cream'],
+    ['1. Bin\n   a) milk\n   b) cream', '1. Bin\n   - a) milk\n   - b) cream'],
+    [
+      '1. Count\n• Notes\n2. Lock\n• Be quick',
+      '1. Count\n   - Notes\n2. Lock\n- Be quick',
+    ],
+  ])('ties to a list item what belongs to it in %j', (text, body) =>
+    expect(draftProcedureByRules(`Terrace\n${text}`).body_markdown).toBe(body),
+  );
+
   it('makes up no title', () => {
     expect(draftProcedureByRules('1. Lock the door\n2. Set the alarm')).toEqual(
       { ...CLOSING, title: '' },

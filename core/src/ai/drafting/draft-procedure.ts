@@ -22,7 +22,7 @@ function cleanLines(text: string): string {
     .replace(/[^\P{Cc}\n\t]|[\p{Cs}\u00ad\u200b\ufeff]/gu, '')
     .split('\n')
     .map((line) => {
-      const indent = /^( {2}|\t)/.test(line) ? '  ' : '';
+      const indent = /^[ \t]*/.exec(line)?.[0].replaceAll('\t', '    ') ?? '';
       const words = line.replace(/\s+/g, ' ').trim();
       return (
         indent +
@@ -37,6 +37,54 @@ function cleanLines(text: string): string {
       );
     })
     .join('\n');
+}
+
+/** Unmarked lines right under a list item are the rest of it or, after a colon, its own list. */
+function withWholeItems(text: string): string {
+  const lines: string[] = [];
+  let item: { indent: number; opensList: boolean } | undefined;
+  const source = text.split('\n');
+  for (const [at, line] of source.entries()) {
+    const [block] = toBlocks(line);
+    const indent = line.search(/\S/);
+    if (item && block?.kind === 'paragraph') {
+      const isUnder = indent > item.indent;
+      const isLettered = /^\p{L}[.)] /u.test(block.text);
+      if (isUnder && (item.opensList || isLettered)) {
+        lines.push(`  - ${block.text}`);
+        continue;
+      }
+      const isMidSentence =
+        !/[.!?:]$/.test(source[at - 1] ?? '') && /^\p{Ll}/u.test(block.text);
+      if (isUnder || (isMidSentence && !isLettered)) {
+        lines.push(`${lines.pop()} ${block.text}`);
+        item.opensList = line.endsWith(':');
+        continue;
+      }
+    }
+    item = isListItem(block)
+      ? { indent, opensList: line.endsWith(':') }
+      : undefined;
+    lines.push(line);
+  }
+  return lines.join('\n');
+}
+
+/** Bullets belong to a step that announces them with a colon, or whose next step follows them. */
+function withBulletsUnderSteps(blocks: Block[]): Block[] {
+  let isUnderStep = false;
+  return blocks.map((block, at) => {
+    if (block.kind === 'bullet')
+      return isUnderStep ? { ...block, nested: true } : block;
+    let end = at + 1;
+    while (blocks[end]?.kind === 'bullet') end++;
+    const next = blocks[end];
+    isUnderStep =
+      block.kind === 'step' &&
+      (block.text.endsWith(':') ||
+        (next?.kind === 'step' && next.number === block.number + 1));
+    return block;
+  });
 }
 
 function unwrapped(blocks: Block[]): Block[] {
@@ -109,7 +157,8 @@ function isTitle({ kind, text }: Block): boolean {
 
 /** Splits text into a title and steps, keeping whatever structure it already has. */
 export function draftProcedureByRules(text: string): ProcedureDraft {
-  const blocks = outdented(unwrapped(toBlocks(cleanLines(text))));
+  const written = toBlocks(withWholeItems(cleanLines(text)));
+  const blocks = withBulletsUnderSteps(outdented(unwrapped(written)));
   const [first] = blocks;
   if (!first) return { title: '', body_markdown: '' };
   if (blocks.length === 1 && !isListItem(first)) return fromSpeech(first.text);

@@ -1,7 +1,42 @@
+import {
+  isListItem,
+  toBlocks,
+  toMarkdown,
+} from '@shift-staff/core/handbook/blocks';
 import { getDocumentProxy } from 'unpdf';
+import { grouped, type Span, toLines } from './pdf-lines';
+import { bodyLines, type Page } from './pdf-margins';
+import { layoutOf, proseToLines } from './pdf-prose';
+import { withTables } from './pdf-tables';
+import { type Table, tableToBlocks } from './tables';
 
-const PAGE_NUMBER =
-  /^(?:page |puslapis |- )?\d{1,3}(?: ?(?:of|iš|\/) ?\d{1,3}| -| psl\.)?$/i;
+type PdfPage = Awaited<
+  ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>
+>;
+
+const isSpan = (item: Span | Table): item is Span => 'y' in item;
+
+async function readPage(page: PdfPage): Promise<Page & { width: number }> {
+  const view = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  const spans = items.flatMap((item): Span[] => {
+    if (!('str' in item) || !item.str.trim()) return [];
+    const [, , , , x = 0, y = 0] = item.transform as number[];
+    const [left = 0, down = 0] = view.convertToViewportPoint(x, y) as number[];
+    return [
+      {
+        text: item.str,
+        page: page.pageNumber,
+        left,
+        right: left + item.width,
+        y: down,
+        size: Math.round(item.height * 2) / 2,
+        font: item.fontName,
+      },
+    ];
+  });
+  return { width: view.width, height: view.height, lines: toLines(spans) };
+}
 
 /** Stops once the text is longer than `maxLength`. */
 export async function pdfToText(
@@ -9,24 +44,29 @@ export async function pdfToText(
   maxLength: number,
 ): Promise<string> {
   const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
-  let text = '';
-  for (let n = 1; n <= pdf.numPages && text.length <= maxLength; n++) {
-    const { items } = await (await pdf.getPage(n)).getTextContent();
-    const lines = items
-      .map((item) =>
-        'str' in item ? item.str + (item.hasEOL ? '\n' : '') : '',
-      )
-      .join('')
-      .trim()
-      .split('\n');
-    const isAtEdge = (index: number): boolean =>
-      index === 0 || index === lines.length - 1;
-    const isPageNumber = (line: string): boolean =>
-      PAGE_NUMBER.test(line.trim()) && Number(/\d+/.exec(line)?.[0]) === n;
-    const kept = lines.filter(
-      (line, at) => !(isAtEdge(at) && isPageNumber(line)),
-    );
-    text += `${kept.join('\n')}\n`;
+  const pages = [];
+  let raw = '';
+  for (let n = 1; n <= pdf.numPages; n++) {
+    const page = await readPage(await pdf.getPage(n));
+    pages.push(page);
+    raw += page.lines.map(({ text }) => `${text}\n`).join('');
+    if (raw.length > maxLength) return raw;
   }
-  return text;
+
+  const content = withTables(bodyLines(pages).flatMap(({ parts }) => parts));
+  const layout = layoutOf(content.filter(isSpan), pages[0]?.width ?? 0);
+  const texts: string[] = [];
+  for (const items of grouped(
+    content,
+    (item, last) => isSpan(item) && isSpan(last),
+  )) {
+    const [first] = items;
+    if (isSpan(first))
+      texts.push(...proseToLines(toLines(items.filter(isSpan)), layout));
+    else {
+      const above = toBlocks(texts.at(-1) ?? '').at(-1);
+      texts.push(toMarkdown(tableToBlocks(first, isListItem(above))));
+    }
+  }
+  return texts.join('\n');
 }

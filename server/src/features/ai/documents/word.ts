@@ -1,5 +1,10 @@
-import { type Block, toMarkdown } from '@shift-staff/core/handbook/blocks';
+import {
+  type Block,
+  isListItem,
+  toMarkdown,
+} from '@shift-staff/core/handbook/blocks';
 import mammoth from 'mammoth';
+import { tableToBlocks } from './tables';
 
 /** The part of mammoth's document tree that is read here; its own types leave it open. */
 interface Element {
@@ -11,6 +16,8 @@ interface Element {
   numbering?: { isOrdered: boolean; level: string } | null;
   isBold?: boolean;
   isHeader?: boolean;
+  colSpan?: number;
+  rowSpan?: number;
 }
 
 interface WordDocument extends Element {
@@ -18,6 +25,10 @@ interface WordDocument extends Element {
 }
 
 const BOLD_HEADING_MAX_LENGTH = 60;
+/** Word's own limit. */
+const COLUMNS_MAX = 63;
+/** Word gives these styles a list of their own, at the outer level. */
+const INNER_LIST_STYLE = /^list ?(?:bullet|number) ?[2-5]$/i;
 
 class WordReader {
   readonly blocks: Block[] = [];
@@ -69,7 +80,8 @@ class WordReader {
       this.steps.outer = 0;
       this.blocks.push({ kind: 'heading', text });
     } else if (paragraph.numbering) {
-      const nested = paragraph.numbering.level !== '0';
+      const nested =
+        paragraph.numbering.level !== '0' || INNER_LIST_STYLE.test(style);
       if (!nested) this.steps.nested = 0;
       if (!paragraph.numbering.isOrdered)
         return void this.blocks.push({ kind: 'bullet', text, nested });
@@ -81,32 +93,34 @@ class WordReader {
     }
   }
 
-  /** A phone has no room for a grid, so each row becomes one line. */
+  /** A merged cell is repeated in each place that it covers. */
+  private gridOf(rows: Element[]): string[][] {
+    const grid = rows.map((): string[] => []);
+    rows.forEach((row, top) => {
+      let left = 0;
+      for (const cell of row.children ?? []) {
+        while (grid[top]?.[left] !== undefined) left++;
+        const text = this.lineOf(cell);
+        const width = Math.min(cell.colSpan ?? 1, COLUMNS_MAX);
+        for (const covered of grid.slice(top, top + (cell.rowSpan ?? 1)))
+          for (let at = left; at < left + width; at++) covered[at] = text;
+      }
+    });
+    return grid.map((row) => Array.from(row, (text = '') => text));
+  }
+
   private readTable(rows: Element[]): void {
-    const cells = rows.map((row) => row.children ?? []);
-    const [top] = rows;
-    if (!top || cells.every((row) => row.length < 2)) {
-      for (const cell of cells.flat()) this.read(cell.children);
-      return;
-    }
-    const texts = cells.map((row) => row.map((cell) => this.lineOf(cell)));
-    // Merged cells would put values under the wrong labels.
-    const isGrid = texts.every((row) => row.length === texts[0]?.length);
-    const hasLabels =
-      isGrid && rows.length > 1 && (top.isHeader || this.isAllBold(top));
-    const labels = hasLabels ? texts.shift() : undefined;
-    for (const row of texts.filter((each) => each.some(Boolean))) {
-      const text = labels
-        ? row
-            .map(
-              (cell, at) =>
-                cell && [labels[at], cell].filter(Boolean).join(': '),
-            )
-            .filter(Boolean)
-            .join('; ')
-        : row.join(' | ');
-      this.blocks.push({ kind: 'bullet', text, nested: false });
-    }
+    // Rows of one cell above the grid are a caption, or a frame around ordinary text.
+    const start = rows.findIndex((row) => (row.children?.length ?? 0) > 1);
+    for (const row of start < 0 ? rows : rows.slice(0, start))
+      this.read(row.children?.[0]?.children);
+    const top = rows[start];
+    if (!top) return;
+    const grid = this.gridOf(rows.slice(start));
+    const isTopMarked = Boolean(top.isHeader) || this.isAllBold(top);
+    this.blocks.push(
+      ...tableToBlocks({ grid, isTopMarked }, isListItem(this.blocks.at(-1))),
+    );
   }
 }
 
