@@ -9,6 +9,7 @@ import {
   phrase,
   type Sentence,
 } from './sentence';
+import { ORDER_VERB } from './verbs';
 
 export interface Named {
   id: string;
@@ -97,7 +98,7 @@ const TEAM_ALIASES: Alias[] = [
   {
     assignee: WHOLE_TEAM,
     source:
-      'every(?:one|body)|any(?:one|body)|(?:the )?(?:whole|entire) (?:team|staff|crew)|all (?:the )?staff|all of you|visa komanda|visai komandai|visiems darbuotojams|visi darbuotojai|(?:visi|visiems)(?= \\w+(?:ti|kite?)\\b)',
+      "whoever(?: is|'s) (?:free|available|around|in|on shift|working)|whoever (?:can|has time)|kas (?:nors )?(?:laisvas|gali|gales)|bet kas|every(?:one|body)|any(?:one|body)|(?:the )?(?:whole|entire) (?:team|staff|crew)|all (?:the )?staff|all of you|visa komanda|visai komandai|visiems darbuotojams|visi darbuotojai|(?:visi|visiems)(?= \\w+(?:ti|kite?)\\b)",
     closeness: 0,
     needs: 'little',
   },
@@ -119,15 +120,19 @@ export function aliasesOf({ people, groups }: Roster): Alias[] {
 
 const CUE = new RegExp(
   String.raw`\b(?:(?:assign(?:ed)?|give|send)(?: (?:it|this|that|this one|the task))? to|assign(?:ee:?)?|ask|tell|remind|` +
-    String.raw`(?<=${CLAUSE_START}(?:please )?)(?:have|get|let|can|could|(?:i|we) (?:need|want)|i'd like)|tegul?|lai|` +
-    String.raw`(?:papras|pasak|primin|priskir|paskir|skir|paves|liep)(?:y?k|y?kite|y?ti)|uzduotis|atsaking(?:as|a|i):?) $`,
+    String.raw`(?<=${CLAUSE_START}(?:please )?)(?:have|get|let|can|could|(?:i|we) (?:need|want)|i'd like)|tegul?|lai|(?:noriu|reikia|prasau),? kad|` +
+    String.raw`prasau|(?:papras|pasak|primin|priskir|paskir|skir|paves|liep)(?:y?k|y?kite|y?ti)|uzduotis|atsaking(?:as|a|i):?) $`,
 );
 const FOR =
   /\b(?:(?:this is|this one is|that's|it's|(?:(?:create|add|make) )?(?:a )?(?:new )?(?:task|job)) )?for $/;
 const ACTED_ON =
   /\b(?:the|a|with|from|to|about|of|and|or|call|phone|email|text|help|train|pay|thank|meet|show|su|is|pas|apie|ir|arba|(?:paskambin|pade|parasy|sumoke|perduo|atiduo|parody)(?:ti|k|kite)) $/;
 const MUST =
-  /^ (?:should|must|will|needs? to|ha(?:s|ve) to|to|please|can you|could you|turi|turetu|reikia|tegul?|prasau)\b/;
+  /^ (?:should|must|will|(?:is|are) (?:going )?to|galetu|gali|privalo|tures|needs? to|ha(?:s|ve) to|to|please|can you|could you|turi|turetu|reikia|tegul?|prasau)\b/;
+/** "Kitchen mop the floor" gives an order, and "kitchen mop is broken" does not. */
+const ORDERS = RegExp(
+  String.raw`^ (?:${ORDER_VERB}(?! (?:is|are|was|has|needs?)\b)|\w+(?<!\b(?:and|in|on|at|by|for|of|to|is|needs|has|with|after|before)) (?:the|all|your)\b)`,
+);
 const TAKES_AN_OBJECT = /^ (?:the|all|every|each|an?|down|up)\b/;
 const STARTS_CLAUSE = RegExp(
   `${CLAUSE_START}(?:(?:hey|hi|ok|please|labas|prasau) )?$`,
@@ -142,6 +147,13 @@ function assigningWords(
 ): Pick<Found, 'start' | 'end'> | null {
   const [before, after] = [sentence.before(found), sentence.after(found)];
   const cue = CUE.exec(before);
+  // In "check the delivery and tell Ieva", the telling is part of the task.
+  if (
+    cue &&
+    /\b(?:and|then|ir) (?:tell|ask|remind|pasak\w+) $/.test(before) &&
+    ENDS_CLAUSE.test(after)
+  )
+    return null;
   if (cue) return { start: cue.index, end: found.end };
   // "Eglę" is an object, though it folds to the name Eglė.
   const isObject = /[ąęįų]/.test(sentence.original.charAt(found.end - 1));
@@ -152,19 +164,22 @@ function assigningWords(
   const ends = ENDS_CLAUSE.test(after);
   const assigns =
     needs === 'own_clause'
-      ? starts && (ends || MUST.test(after))
+      ? starts && (ends || MUST.test(after) || ORDERS.test(after))
       : ends || MUST.test(after) || (starts && !TAKES_AN_OBJECT.test(after));
   return assigns ? { start, end: found.end } : null;
 }
 
 const MENTIONS_MAX = 100;
 
-/** Nobody if the sentence names two assignees, or a name that two people share. */
-export function takeAssignee(sentence: Sentence, aliases: Alias[]): Assignee {
+/** Null if the sentence names two assignees, or a name that two people share. */
+export function takeAssignee(
+  sentence: Sentence,
+  aliases: Alias[],
+): Assignee | null {
   const mentions = aliases.flatMap((alias) =>
     sentence.find(phrase(alias.source)).map((found) => ({ ...alias, found })),
   );
-  if (mentions.length > MENTIONS_MAX) return NOBODY;
+  if (mentions.length > MENTIONS_MAX) return null;
   const rank = ({ found, closeness }: (typeof mentions)[number]): number =>
     found.text.length * 10 + closeness;
   const closest = mentions.filter(
@@ -188,5 +203,5 @@ export function takeAssignee(sentence: Sentence, aliases: Alias[]): Assignee {
     return words && !isOneOfSeveral(mention) ? [{ ...mention, words }] : [];
   });
   for (const { words } of assigning) sentence.take(words);
-  return agreed(assigning.map(({ assignee }) => assignee)) ?? NOBODY;
+  return agreed(assigning.map(({ assignee }) => assignee));
 }

@@ -1,4 +1,4 @@
-import { BY } from './days';
+import { BY, isLimit } from './days';
 import { NUMBER, NUMBER_WORDS, numberOf } from './numbers';
 import {
   CLAUSE_END,
@@ -7,6 +7,7 @@ import {
   phrase,
   type Sentence,
 } from './sentence';
+import { ORDER_VERB } from './verbs';
 
 export interface ClockTime {
   hour: number;
@@ -26,7 +27,7 @@ export const END_OF_DAY = '23:59';
 const AFTER_A_DAY_OR_HOUR = String.raw`(?<=\| )`;
 const DAY_PARTS: [string, DayPart][] = [
   [
-    `(?:in|${BY}) (?:the )?morning|${AFTER_A_DAY_OR_HOUR}(?:morning|ryt[oa])|ryte|(?:is|iki) ryto|iki pietu|priespiet`,
+    `(?:in|${BY}) (?:the )?morning|${AFTER_A_DAY_OR_HOUR}(?:morning|ryt[oa]|pietu)|ryte|(?:is(?: pat)?|iki) ryto|first thing(?= \\|| in the morning|${CLAUSE_END})|iki pietu|priespiet`,
     { half: 'am', ends: '12:00' },
   ],
   [
@@ -34,7 +35,7 @@ const DAY_PARTS: [string, DayPart][] = [
     { half: 'pm', ends: '17:00' },
   ],
   [
-    `(?:${BY} )?(?:tonight|(?:the )?end of (?:the )?day|eod)|(?:in|${BY}) (?:the )?evening|at night|${AFTER_A_DAY_OR_HOUR}(?:evening|night|vakar[oa])|vakare|sivakar|iki vakaro|(?:iki )?dienos (?:pabaigos|galo)`,
+    `(?<!(?:for|about|from) )(?:${BY} )?(?:tonight|(?:the )?end of (?:the )?(?:working )?day|eod)|(?:in|${BY}) (?:the )?evening|at night|${AFTER_A_DAY_OR_HOUR}(?:evening|night|vakar[oa])|vakare|sivakar|iki vakaro|(?:iki )?(?:darbo )?dienos (?:pabaigos|galo)`,
     { half: 'pm', ends: END_OF_DAY },
   ],
 ];
@@ -50,12 +51,12 @@ export function takeDayParts(sentence: Sentence): DayPart[] {
 }
 
 const NAMED_TIME = phrase(
-  `(?:${BY} )?(?:(?:12 )?(?<noon>noon|midday|(?<=(?:by|before) )lunch(?:time)?|vidurdien(?:io|i))|midnight|vidurnak(?:cio|ti))`,
+  `(?<!(?:the|for|from|after|po|nuo) )(?:${BY} )?(?:(?:12 )?(?<noon>noon|midday|(?<=(?:by|before|\\|) )lunch(?:time)?|vidurdien(?:io|i))|midnight|vidurnak(?:cio|ti))`,
 );
 
 const HOUR_WORD = String.raw`val\.?|valand(?:a|os|ai|u)|h`;
 const CLOCK_TIME = phrase(
-  `(?<by>${BY} )?(?:(?:around|about|apie) )?` +
+  `(?<by>${BY} )?(?:(?:around|about|like|apie) )?` +
     `(?:(?<lead>half(?: past)?|(?:a )?quarter (?:past|to)|puses?) )?` +
     `(?<hour>${NUMBER})` +
     String.raw`(?:(?<mark>[:.])(?<digits>\d\d)| (?:oh )?(?<words>${NUMBER_WORDS}|[0-5]\d))?` +
@@ -66,7 +67,7 @@ const MEASURE =
   /^ ?(?:[°%€$£]|[.,/-]\d|(?:degrees?|percent|euros?|eur|kg|g|l|ml|c|laipsn\w+|proc\w*)\b)/;
 const STARTS_CLAUSE = RegExp(`${CLAUSE_START}$`);
 const GOES_ON = RegExp(
-  String.raw`^(?:${CLAUSE_END}| (?:please|for|and|in the|at night|tonight|ryt[oe]|vakar[oe]|dienos|po pietu|prasau|ir)\b)`,
+  String.raw`^(?:${CLAUSE_END}| (?:please|pls|thanks|thank you|aciu|latest|at the latest|for|and|in the|at night|tonight|ryt[oe]|vakar[oe]|dienos|po pietu|prasau|ir|sivakar)\b| ${ORDER_VERB})`,
 );
 
 /** A number is a time only with a sign of it: "at 5 degrees" and "by 2 boxes" are not. */
@@ -86,6 +87,8 @@ function isTime(sentence: Sentence, found: Found, names: RegExp): boolean {
       numberOf(found.parts.hour ?? '') > 5
     );
   if (/^ (?:ryto|vakaro)\b/.test(after)) return true;
+  // An ordinal, as in "iki dešimtos", counts nothing but the hour.
+  if (/^iki (?:[a-z]+tos|pirmos|antros|trecios)$/.test(found.text)) return true;
   if (by && STARTS_CLAUSE.test(before)) return true;
   const endsThere = GOES_ON.test(after) || names.test(after);
   return endsThere && Boolean(by ?? lead ?? followsDay);
@@ -116,9 +119,11 @@ export function takeClockTimes(sentence: Sentence, names: RegExp): ClockTime[] {
     minute: parts.noon ? 0 : 59,
     exact: true,
   }));
-  const numbered = sentence
+  const said = sentence
     .find(CLOCK_TIME)
     .filter((found) => isTime(sentence, found, names));
+  // In "set up for the party at 7 pm by 5 pm", only "by" gives the deadline.
+  const numbered = said.some(isLimit) ? said.filter(isLimit) : said;
   for (const found of numbered) sentence.take(found);
   return [...named, ...numbered.map(readClockTime)];
 }

@@ -110,18 +110,77 @@ describe('drafting a task by rules', () => {
 
   it.each(
     cases(`
-    Mop, Jonas => Mop | - | - | -
-    Mop, Tom, Rūta => Mop | - | - | -
-    Mop by 5 pm, by 7 pm => Mop | - | - | -
-    Mop today at 8 am => Mop | - | - | -
-    Mop by 30 February => Mop | - | - | -
-    Mop at 25:70 => Mop | - | - | -
-    Mop, urgent, low priority => Mop | - | - | -
+    Mop, Jonas => Mop, Jonas | - | - | -
+    Mop, Tom, Rūta => Mop, Tom, Rūta | - | - | -
+    Mop by 5 pm, by 7 pm => Mop by 5 pm, by 7 pm | - | - | -
+    Mop today at 8 am => Mop today at 8 am | - | - | -
+    Mop by 30 February => Mop by 30 February | - | - | -
+    Mop at 25:70 => Mop at 25:70 | - | - | -
+    Mop, urgent, low priority => Mop, urgent, low priority | - | - | -
     Tom, by 6 pm => - | - | 02-10 18:00 | Tomas
   `),
   )('leaves the unsure field of "%s" empty', (text, expected) =>
     expect(draft(text!)).toBe(expected),
   );
+
+  it.each(
+    cases(`
+    Tom throw out the milk dated 5 January by 4pm => Throw out the milk dated 5 January | - | 01-06 16:00 | Tom
+    Tom prepare sandwiches for tomorrow by 5pm => Prepare sandwiches for tomorrow | - | 01-06 17:00 | Tom
+    Tom order cake for Saturday party by tomorrow 10am => Order cake for Saturday party | - | 01-07 10:00 | Tom
+    Tom book the table for Friday by 3pm today => Book the table for Friday | - | 01-06 15:00 | Tom
+    Tom book a table for Friday at 7pm => Book a table for Friday at 7pm | - | - | Tom
+    Order cake for Saturday by 10am => Order cake for Saturday by 10am | - | - | -
+    Order balloons for the party on Saturday => Order balloons for the party on Saturday | - | - | -
+    Cancel the booking on Friday by tomorrow => Cancel the booking on Friday | - | 01-07 23:59 | -
+    Bin the cream that expires tomorrow by 6 => Bin the cream that expires tomorrow | - | 01-06 18:00 | -
+    Ieva check Friday delivery note by 4pm => Check Friday delivery note | - | 01-06 16:00 | Ieva
+    Set up for the party at 7pm by 5pm => Set up for the party at 7pm | - | 01-06 17:00 | -
+    Chill the wine for tonight by 5 => Chill the wine for tonight | - | 01-06 17:00 | -
+    For tomorrow: wash the aprons => Wash the aprons | - | 01-07 23:59 | -
+    Tom Friday descale the kettle => Descale the kettle | - | 01-08 23:59 | Tom
+    Pay the invoice by 5 January => Pay the invoice by 5 January | - | - | -
+    Pay the invoice by 15 January 2027 => Pay the invoice | - | 01-15 23:59 | -
+    Išmesti pieną, galiojantį iki sausio 5 d., iki 16 val. => Išmesti pieną, galiojantį iki sausio 5 d | - | 01-06 16:00 | -
+    Ieva, paruošk sumuštinius rytojui iki 17 val. => Paruošk sumuštinius rytojui | - | 01-06 17:00 | Ieva
+    Užsakyti tortą šeštadieniui iki rytojaus 10 val. => Užsakyti tortą šeštadieniui | - | 01-07 10:00 | -
+    Apmokėti sausio 5 d. sąskaitą iki penktadienio => Apmokėti sausio 5 d. sąskaitą | - | 01-08 23:59 | -
+    Tom clean the oven tomorrow at 3 or 4 => Clean the oven tomorrow at 3 or 4 | - | - | Tom
+    Clean the oven by Friday or Saturday => Clean the oven by Friday or Saturday | - | - | -
+    Clean the oven tomorrow between 3 and 4 => Clean the oven tomorrow between 3 and 4 | - | - | -
+    Išvalyti orkaitę rytoj 3 ar 4 val => Išvalyti orkaitę rytoj 3 ar 4 val | - | - | -
+    Order 3 or 4 boxes of lids by 5pm => Order 3 or 4 boxes of lids | - | 01-06 17:00 | -
+    Ieva, užsakyk pieno iki rytojaus pietų => Užsakyk pieno | - | 01-07 12:00 | Ieva
+    Order milk by tomorrow lunchtime => Order milk | - | 01-07 12:00 | -
+    Tom clean the fridge every Monday by 10am => Clean the fridge every Monday by 10am | - | - | Tom
+    Ieva, pirmadieniais iki 10 val. išvalyk šaldytuvą => Pirmadieniais iki 10 val. išvalyk šaldytuvą | - | - | Ieva
+    Ieva pls refill syrups b4 5 thanks => Refill syrups | - | 01-06 17:00 | Ieva
+    Tom mop first thing tomorrow => Mop | - | 01-07 12:00 | Tom
+    Wash the windows this weekend => Wash the windows | - | 01-10 23:59 | -
+    Count the stock by 15/01 at the latest => Count the stock | - | 01-15 23:59 | -
+    Ievai iki 01-15 suskaičiuoti likučius => Suskaičiuoti likučius | - | 01-15 23:59 | Ieva
+    Prašau Ievos rytoj iš pat ryto užsakyti pieno => Užsakyti pieno | - | 01-07 12:00 | Ieva
+    Tom check the delivery by 3 and tell Ieva => Check the delivery and tell Ieva | - | 01-06 15:00 | Tom
+    Send the weekly order by 5pm => Send the weekly order | - | 01-06 17:00 | -
+    Kitchen mop the floor by 5 => Mop the floor | - | 01-06 17:00 | Kitchen
+    Kitchen mop is broken => Kitchen mop is broken | - | - | -
+    Virtuvė išplauti grindis iki 17 => Išplauti grindis | - | 01-06 17:00 | Virtuvė
+    Tomas turi išplauti langus iki 17 val. => Išplauti langus | - | 01-06 17:00 | Tom
+    Tom by 5 wipe the tables => Wipe the tables | - | 01-06 17:00 | Tom
+    Ieva is going to train the starter tomorrow => Train the starter | - | 01-07 23:59 | Ieva
+    Salt the steps right away, whoever is free => Salt the steps | high | - | team
+    We're out of bin liners, order some today => Order bin liners | - | 01-06 23:59 | -
+    Baigėsi servetėlės, Ievai papildyti per valandą => Papildyti servetėles | - | 01-06 14:00 | Ieva
+    Tegul Ieva šįvakar iki dešimtos užrakina vartus => Užrakina vartus | - | 01-06 22:00 | Ieva
+    Ieva galėtų poryt perskaičiuoti gėrimus => Perskaičiuoti gėrimus | - | 01-08 23:59 | Ieva
+    Noriu, kad Ieva rytoj patikrintų gesintuvus => Patikrinti gesintuvus | - | 01-07 23:59 | Ieva
+  `),
+  )('on a Wednesday at 13:00, reads "%s"', (text, expected) => {
+    const now = Date.parse('2027-01-06T11:00:00Z');
+    expect(draft(text!, { now, people: named('Tom Baker', 'Ieva') })).toBe(
+      expected,
+    );
+  });
 
   it('prefers the person whose name is said exactly', () => {
     expect(draft('Mop, Tom', { people: named('Tomas', 'Tom') })).toBe(

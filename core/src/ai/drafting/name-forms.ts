@@ -12,7 +12,8 @@ const DECLENSIONS: [string, string[], string[]][] = [
   ['es', ['ems'], ['iu']],
   ['a', ['ai'], ['os']],
   ['e', ['ei'], ['es']],
-  ['', ['ui', 'ai'], ['o']],
+  // A foreign name takes an ending even in the nominative: Tom is Tomas.
+  ['', ['as', 'ui', 'ai'], ['o', 'a']],
 ];
 
 export interface NameForms {

@@ -22,15 +22,15 @@ const PHRASES: [Priority, string][] = [
   ['low', level('low|lowest', 'zem|maz|nedidel')],
   [
     'low',
-    `(?:not|isn't|non|nothing)[ -]${VERY}(?:urgent|important|a priority)|(?:there's )?no (?:rush|hurry)|can wait|gali palaukti`,
+    `(?:not|isn't|non|nothing)[ -]${VERY}(?:urgent|important|a priority)|(?:there's )?(?:no|not an?) (?:big |real )?(?:rush|hurry)|can wait|gali palaukti`,
   ],
   [
     'low',
-    '(?:when(?:ever)?|if) (?:you|he|she|they|there) (?:can|(?:have|has|gets?|is) (?:the |some )?(?:time|a (?:chance|minute|moment)))',
+    '(?:when(?:ever)?|if) (?:you|he|she|they|there) (?:can|(?:have|has|gets?|is) (?:the |some )?(?:time|a (?:spare |free )?(?:chance|minute|moment|sec|second)))',
   ],
   [
     'low',
-    String.raw`(?:nera |nelabai |ne ?)${VERY}(?:skub|svarb)(?:u|i|us|iai)|nedega|skubeti nereikia|(?:kai|jei) (?:bus|tures\w*|ras\w+) laiko`,
+    String.raw`(?:nera |nelabai |ne ?)${VERY}(?:skub|svarb)(?:u|i|us|iai)|nedega|skubeti nereikia|kai gales\w+|(?:kai|jei) (?:bus|tures\w*|ras\w+) laiko`,
   ],
   ...PRIORITIES.map((word): [Priority, string] => [
     word,
@@ -40,11 +40,11 @@ const PHRASES: [Priority, string][] = [
   ['high', level('high|highest|top|urgent', 'aukst|auksc|didel|didz|skub')],
   [
     'high',
-    'urgent|urgently|asap|as soon as (?:possible|you can)|immediately|(?:right|straight) away|important|critical',
+    'urgent|urgently|asap|as soon as (?:possible|you can)|immediately|(?:right|straight) away|right now|at once|important|critical',
   ],
   [
     'high',
-    'skubu|skubiai|skubus|skubi|svarbu|svarbi(?= uzduotis)|nedelsiant|kuo (?:greiciau|skubiau)|tuojau pat',
+    'skubu|skubiai|skubus|skubi|svarbu|svarbi(?= uzduotis)|nedelsiant|kuo (?:greiciau|skubiau)|tuoj(?:au)? pat|dabar pat',
   ],
 ];
 

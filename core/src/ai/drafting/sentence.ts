@@ -2,6 +2,8 @@ import { fold } from '../../shared/fold';
 
 /** Stands in for words that a field has taken. Patterns treat it as punctuation. */
 const TAKEN = '|';
+/** Stands in for words kept for the title. Patterns treat it as an unknown word. */
+const KEPT = '_';
 
 /** Pattern: nothing follows in this clause. */
 export const CLAUSE_END = String.raw`\s*(?:$|[,.;:!?|()]|[-–—]\s)`;
@@ -14,6 +16,8 @@ export interface Found {
   text: string;
   parts: Partial<Record<string, string>>;
 }
+
+type Span = Pick<Found, 'start' | 'end'>;
 
 /** Matches whole words only, and not a possessive such as "Friday's". */
 export function phrase(source: string): RegExp {
@@ -38,6 +42,8 @@ export function foldInPlace(text: string): string {
 export class Sentence {
   readonly original: string;
   private folded: string;
+  private readonly taken: Span[] = [];
+  private readonly unused: Span[] = [];
 
   constructor(text: string) {
     this.original = text
@@ -57,8 +63,31 @@ export class Sentence {
     }));
   }
 
-  take({ start, end }: Pick<Found, 'start' | 'end'>): void {
-    const mask = TAKEN.repeat(end - start);
+  take(span: Span): void {
+    this.taken.push(span);
+    this.mask(span, TAKEN);
+  }
+
+  /** Hides words from the fields, so that they stay in the title. */
+  keep(span: Span): void {
+    this.mask(span, KEPT);
+  }
+
+  /** Reads one field, and remembers its words if it comes out empty. */
+  field<Value>(read: () => Value | null): Value | null {
+    const first = this.taken.length;
+    const value = read();
+    if (value === null) this.unused.push(...this.taken.slice(first));
+    return value;
+  }
+
+  /** Gives the words of the empty fields back to the title. */
+  keepUnused(): void {
+    for (const span of this.unused) this.keep(span);
+  }
+
+  private mask({ start, end }: Span, sign: string): void {
+    const mask = sign.repeat(end - start);
     this.folded = this.folded.slice(0, start) + mask + this.folded.slice(end);
   }
 
