@@ -35,10 +35,10 @@ export interface ShiftRecord extends Pick<
 function selectShifts(where: SQL, order: SQL): SQL {
   return sql`
     select shifts.id, user_id, display_name, minutes, state, flags, needs_review,
-      date_part('epoch', started_at) * 1000 as started_ms,
-      date_part('epoch', ended_at) * 1000 as ended_ms,
-      round(in_distance_m) as in_distance_m, round(in_accuracy_m) as in_accuracy_m,
-      round(out_distance_m) as out_distance_m, round(out_accuracy_m) as out_accuracy_m,
+      (date_part('epoch', started_at) * 1000)::bigint as started_ms,
+      (date_part('epoch', ended_at) * 1000)::bigint as ended_ms,
+      in_distance_m::int as in_distance_m, in_accuracy_m::int as in_accuracy_m,
+      out_distance_m::int as out_distance_m, out_accuracy_m::int as out_accuracy_m,
       case when flags <> '{}' or state = 'void' then (
         select json_agg(json_build_object(
           'reason', reason, 'by', decider.display_name,
