@@ -1,7 +1,7 @@
 import type { Assignment } from '@shift-staff/core/tasks/visibility';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { rows } from '../../platform/database/query';
+import { preparedRows } from '../../platform/database/query';
 
 export type PlacedAssignment = Assignment & { location_id: string };
 
@@ -37,7 +37,7 @@ export async function lookUp(
     select 'group', id, name,
       array(select distinct location_id from memberships where user_id = any(member_ids) and active)
     from groups where id = ${wanted}`;
-  const found = ids.length > 0 ? await rows<Entry>(db, query) : [];
+  const found = ids.length > 0 ? await preparedRows<Entry>(db, query) : [];
   const entries = new Map(found.map((entry) => [entry.type + entry.id, entry]));
 
   return {
@@ -57,7 +57,7 @@ export function vacantAssignments(
   db: Db,
   locationId: string,
 ): Promise<Assignment[]> {
-  return rows<Assignment>(
+  return preparedRows<Assignment>(
     db,
     sql`
       select 'person' as assignee_type, user_id as assignee_id

@@ -23,7 +23,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { requireRole, type Actor } from '../../platform/access';
 import type { Db } from '../../platform/database/database';
-import { rows } from '../../platform/database/query';
+import { preparedRows } from '../../platform/database/query';
 import {
   taskTemplates,
   type TaskRow,
@@ -48,6 +48,8 @@ const SORT_KEYS: Record<keyof typeof SORTED_BY, z.ZodType<string[]>> = {
   done: z.tuple([instantInput, id]),
 };
 
+const READ_STEP = 50;
+
 interface Search {
   location: string;
   /** Everyone's tasks when left out. */
@@ -66,20 +68,24 @@ function findTasks(db: Db, search: Search): Promise<SortableTask[]> {
   const { location, assignments, state, where, limit } = search;
   const way = search.latestFirst ? 'desc' : 'asc';
   const order = sql.raw(SORTED_BY[state].map((by) => `${by} ${way}`).join());
+  // Written into the text, so that a kept plan can use the state's index and stop early.
+  const inState = sql.raw(`state = '${state}'`);
+  const most = sql.raw(`${limit}`);
   const first = (scope: SQL): SQL => sql`
-    select * from tasks where ${and(scope, sql`state = ${state}`, where)}
-    order by ${order} limit ${limit}`;
-  if (!assignments) return rows(db, first(sql`location_id = ${location}`));
+    select * from tasks where ${and(scope, inState, where)}
+    order by ${order} limit ${most}`;
+  if (!assignments)
+    return preparedRows(db, first(sql`location_id = ${location}`));
 
   const keys = assignments.map(
     (each) => location + each.assignee_type + (each.assignee_id ?? ''),
   );
-  return rows(
+  return preparedRows(
     db,
     sql`
-      select task.* from unnest(${sql.param(keys)}::text[]) wanted,
+      select task.* from unnest((select ${sql.param(keys)}::text[])) wanted,
         lateral (${first(sql`assignment = wanted`)}) task
-      order by ${order} limit ${limit}`,
+      order by ${order} limit ${most}`,
   );
 }
 
@@ -117,7 +123,8 @@ export async function listTasks(
     assignments: await assignmentsUnder(db, query, viewer),
     state,
     latestFirst,
-    limit: limit + 1,
+    // In steps, since each size is a statement that the connection keeps.
+    limit: Math.ceil(limit / READ_STEP) * READ_STEP + 1,
     where: and(
       filter === 'overdue' ? sql`due_at < ${toIso(now)}` : undefined,
       from ? sql`${time} >= ${startOfDay(from, timezone)}` : undefined,

@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { randomUUID } from 'node:crypto';
+import { PgDialect, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { createHash, randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { rootCause } from '../log';
 import { Refusal } from '../refusal';
@@ -14,7 +14,22 @@ pg.types.setTypeParser(TIMESTAMPTZ, readInstant);
 
 /** Runs SQL that the query builder cannot say well, or reads too slowly. Instants come back as ISO 8601. */
 export async function rows<Row>(db: Db, query: SQL): Promise<Row[]> {
-  const result = await db.execute(query);
+  return withInstants(await db.execute(query));
+}
+
+const dialect = new PgDialect();
+
+/** The same, planned once per connection. The query's text may have only a few forms. */
+export async function preparedRows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  const built = dialect.sqlToQuery(query);
+  const name = createHash('sha256').update(built.sql).digest('base64');
+  const prepared = db._.session.prepareQuery(built, undefined, name, false);
+  return withInstants((await prepared.execute()) as pg.QueryResult);
+}
+
+function withInstants<Row>(
+  result: pg.QueryResult<Record<string, unknown>>,
+): Row[] {
   // Drizzle turns the driver's parser for instants off.
   for (const { name, dataTypeID } of result.fields) {
     if (dataTypeID !== TIMESTAMPTZ) continue;
