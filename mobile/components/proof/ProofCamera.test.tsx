@@ -150,13 +150,11 @@ test('an old copy of a task keeps its photo, and a send-back drops it', async ()
   let attempt = 2;
   async function become(next: number) {
     attempt = next;
-    FakeSocket.all
-      .at(-1)!
-      .hear({
-        type: 'task.updated',
-        location_id: task.location_id,
-        id: task.id,
-      });
+    FakeSocket.all.at(-1)!.hear({
+      type: 'task.updated',
+      location_id: task.location_id,
+      id: task.id,
+    });
     await pass(2000);
     await pass();
   }
