@@ -26,8 +26,8 @@ export function s3Client(settings: Settings): S3Client {
     // Self-hosted stores often lack Amazon's newer checksums. The signature covers the body.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 3000, socketTimeout: 10_000 },
-    maxAttempts: 2,
+    // A store that has just started can take 15 s over its first write.
+    requestHandler: { connectionTimeout: 3000, socketTimeout: 20_000 },
   });
 }
 
