@@ -15,6 +15,8 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port.grpc`,
 ]);
 
+const PHOTO_SIZED = Buffer.alloc(150_000);
+
 /** A throwaway SeaweedFS on loopback ports; `env` points a server at its bucket. */
 export async function startS3() {
   const weed = path.join(condaPrograms('seaweedfs', ['seaweedfs']), 'weed');
@@ -74,7 +76,9 @@ export async function startS3() {
       patiently,
     );
     const probe = await openS3Store(settings, 'probe/');
-    await vi.waitFor(() => probe.put('ready', Buffer.from('ready')), patiently);
+    // A new SeaweedFS takes one small write at once, then stalls the next for up to 20 s.
+    for (const key of ['first', 'second'])
+      await vi.waitFor(() => probe.put(key, PHOTO_SIZED), patiently);
   } catch (error) {
     await stop();
     throw error;

@@ -26,7 +26,7 @@ export function s3Client(settings: Settings): S3Client {
     // Self-hosted stores often lack Amazon's newer checksums. The signature covers the body.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    // A store that has just started can take 15 s over its first write.
+    // A store that has just started can stall an early write for almost 20 s.
     requestHandler: { connectionTimeout: 3000, socketTimeout: 20_000 },
   });
 }
