@@ -27,6 +27,28 @@ export function stemOf(word: string): string {
   );
 }
 
+const IRREGULAR_STEMS = [
+  'knife knives',
+  'shelf shelves',
+  'loaf loaves',
+  'half halves',
+  'thief thieves',
+  'mouse mice',
+  'child children',
+  'person people',
+  'freeze froze frozen',
+  'break broke broken',
+  'sweep swept',
+  'spill spilt',
+  'burn burnt',
+].map((forms) => forms.split(' ').map(stemOf));
+
+/** Every stem of a word whose forms differ by more than an ending, and none for other words. */
+export function irregularStemsOf(word: string): string[] {
+  const stem = stemOf(word);
+  return IRREGULAR_STEMS.find((stems) => stems.includes(stem)) ?? [];
+}
+
 /** Folded words. "Wi-Fi" and "don't" are one word each. */
 export function wordsOf(text: string): string[] {
   const joined = fold(text)

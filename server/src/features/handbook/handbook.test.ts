@@ -107,6 +107,10 @@ describe('search', async () => {
     title: 'Šaldytuvų valymas',
     body_markdown: 'Išvalykite lentynas ir dėžes. Žr. Wi-Fi.',
   });
+  await write(cafe, {
+    title: 'Knife care',
+    body_markdown: 'Keep it off the shelves. Never cut a frozen loaf.',
+  });
   const titles = async (q: string, limit = 50) =>
     (
       await cafe.staff.all(
@@ -121,6 +125,9 @@ describe('search', async () => {
     ['allergy', 'Allergies'],
     ['espr', 'Cleaning the espresso machine'],
     ['mopping floors', 'Closing the café'],
+    ['knives', 'Knife care'],
+    ['knife shelf', 'Knife care'],
+    ['freezing loaves', 'Knife care'],
     ['saldytuvas', 'Šaldytuvų valymas'],
     ['šaldytuve', 'Šaldytuvų valymas'],
     ['valyti', 'Šaldytuvų valymas'],

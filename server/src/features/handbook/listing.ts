@@ -2,7 +2,11 @@ import type {
   ProcedureQuery,
   ProcedureSummary,
 } from '@shift-staff/core/handbook/schemas';
-import { stemOf, wordsOf } from '@shift-staff/core/handbook/terms';
+import {
+  irregularStemsOf,
+  stemOf,
+  wordsOf,
+} from '@shift-staff/core/handbook/terms';
 import { id, optionalText, type Page } from '@shift-staff/core/shared/schemas';
 import { isAtLeast } from '@shift-staff/core/team/roles';
 import { and, eq, sql } from 'drizzle-orm';
@@ -25,7 +29,12 @@ function toTsQuery(typed: string): string {
       const shorter = [1, 2, 3]
         .map((cut) => [...word].slice(0, -cut).join(''))
         .filter((start) => start.length >= 4);
-      return `(${[`${stemOf(word)}:*`, ...shorter].join(' | ')})`;
+      const forms = [
+        `${stemOf(word)}:*`,
+        ...shorter,
+        ...irregularStemsOf(word),
+      ];
+      return `(${forms.join(' | ')})`;
     })
     .join(' & ');
 }
