@@ -76,7 +76,7 @@ export async function startS3() {
       patiently,
     );
     const probe = await openS3Store(settings, 'probe/');
-    // A new SeaweedFS takes one small write at once, then stalls the next for up to 20 s.
+    // A new SeaweedFS may take one write at once, then stall the next for up to 20 s.
     for (const key of ['first', 'second'])
       await vi.waitFor(() => probe.put(key, PHOTO_SIZED), patiently);
   } catch (error) {
