@@ -60,8 +60,14 @@ export const test = base.extend<Fixtures, { sharedServer: TestServer }>({
   },
 });
 
+/** Text must begin the button's name, or "Clock in" would also find a card that mentions it. */
 export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name });
+  page.getByRole('button', {
+    name:
+      typeof name === 'string'
+        ? new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}`)
+        : name,
+  });
 
 /** Text that is on screen; other tabs and earlier screens stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
