@@ -5,6 +5,7 @@ import {
   type TestServer,
 } from '../../server/src/testing/test-server';
 import { openApp, type OpenOptions, type Visitor } from './browser';
+import { startingWith } from './names';
 
 export { expect };
 export * from '../../server/src/testing/fixtures';
@@ -63,10 +64,7 @@ export const test = base.extend<Fixtures, { sharedServer: TestServer }>({
 /** Text must begin the button's name, or "Clock in" would also find a card that mentions it. */
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {
-    name:
-      typeof name === 'string'
-        ? new RegExp(`^${name.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}`)
-        : name,
+    name: typeof name === 'string' ? startingWith(name) : name,
   });
 
 /** Text that is on screen; other tabs and earlier screens stay in the page, hidden. */

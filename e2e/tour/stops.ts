@@ -4,6 +4,7 @@ import type { Client } from '../../server/src/testing/client';
 import { sampleWorld } from '../../server/src/testing/sample-world';
 import type { TestServer } from '../../server/src/testing/test-server';
 import { fixAt, moveTo } from '../support/test';
+import { startingWith } from '../support/names';
 
 type Action = (page: Page) => Promise<unknown>;
 
@@ -14,12 +15,6 @@ export interface Tour {
   person: Client;
   stops: Stop[];
 }
-
-/** Matches a text with anything in the place of its values. */
-const startingWith = (text: string) =>
-  new RegExp(
-    `^${text.replace(/[.?()]/g, '\\$&').replace(/\{\{\w+\}\}/g, '.*')}`,
-  );
 
 const pressing =
   (role: 'button' | 'radio' | 'switch') =>
